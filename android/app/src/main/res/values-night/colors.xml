@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#22C55E</color>
+</resources>
