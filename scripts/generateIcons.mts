@@ -22,17 +22,17 @@ function parseSource() {
   return new DOMParser().parseFromString(svg, 'image/svg+xml');
 }
 
-function getSourceAttribute(elementId, attributeName) {
-  return parseSource().getElementById(elementId).getAttribute(attributeName);
+function getSourceAttribute(elementId: string, attributeName: string) {
+  return parseSource().getElementById(elementId)!.getAttribute(attributeName);
 }
 
-function rasterizeIcon(pixelSize, cornerRadius) {
+function rasterizeIcon(pixelSize: number, cornerRadius: number) {
   const source = parseSource();
-  source.getElementById('background').setAttribute('rx', cornerRadius);
+  source.getElementById('background')!.setAttribute('rx', String(cornerRadius));
   return sharp(Buffer.from(source.toString())).resize(pixelSize).png({ compressionLevel: 9 });
 }
 
-function buildMarkDrawable({ sizeDp, viewportSize }) {
+function buildMarkDrawable({ sizeDp, viewportSize }: { sizeDp: number; viewportSize: number }) {
   const offset = (viewportSize - SOURCE_VIEWPORT_SIZE) / 2;
   return `${ANDROID_XML_HEADER}
 <vector xmlns:android="http://schemas.android.com/apk/res/android"
@@ -61,7 +61,7 @@ function buildGradientDrawable() {
 `;
 }
 
-function writeOutput(path, contents) {
+function writeOutput(path: string, contents: string | Buffer) {
   mkdirSync(dirname(path), { recursive: true });
   writeFileSync(path, contents);
   console.log(path);
