@@ -1,7 +1,7 @@
 const LIGATURE_EXPANSIONS: Record<string, string> = { œ: 'oe', æ: 'ae', ß: 'ss' };
 
 // Pasted text carries these: controls other than whitespace, zero-width spaces, direction marks.
-// eslint-disable-next-line no-control-regex
+
 const INVISIBLE_CHARACTERS =
   /[\u0000-\u0008\u000e-\u001f\u007f\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
 

@@ -1,0 +1,36 @@
+import type { CategoryLabel } from './category';
+import type { LocalDate } from './localDate';
+import { type SaleTotals, ZERO_TOTALS } from './money';
+import type { PaymentMethod } from './paymentMethod';
+import { type DateRange, listDates } from './period';
+
+export interface DailyTotals extends SaleTotals {
+  date: LocalDate;
+}
+
+export interface CategoryTotals extends SaleTotals, CategoryLabel {
+  categoryId: string | null;
+}
+
+export interface ProductTotals extends SaleTotals {
+  productName: string;
+  quantity: number;
+}
+
+export interface PaymentTotals extends SaleTotals {
+  paymentMethod: PaymentMethod | null;
+}
+
+/** Returns one entry for each date of the range, in order, with zeros for days without sales. */
+export function fillMissingDays(
+  dailyTotals: readonly DailyTotals[],
+  range: DateRange,
+): DailyTotals[] {
+  const totalsByDate = new Map(dailyTotals.map(totals => [totals.date, totals]));
+  return listDates(range).map(date => totalsByDate.get(date) ?? { date, ...ZERO_TOTALS });
+}
+
+/** A split is shown only when at least one sale has a payment method. */
+export function hasPaymentSplit(paymentTotals: readonly PaymentTotals[]): boolean {
+  return paymentTotals.some(totals => totals.paymentMethod !== null);
+}
