@@ -1,0 +1,19 @@
+import type { Translation } from '../../translation';
+import type { en } from '../en';
+
+export const dashboard: Translation<typeof en.dashboard> = {
+  monthRevenue: 'Chiffre d’affaires en {{month}}',
+  todayRevenue: 'Recette du jour',
+  todaySales: 'Ventes du jour',
+  bestSeller: 'Meilleure vente',
+  averageSale: 'Vente moyenne',
+  lastSevenDays: '7 derniers jours',
+  todayBar: 'Auj.',
+  latestSales: 'Dernières ventes',
+  seeAll: 'Tout voir',
+  firstUse: {
+    title: 'Pas encore de vente',
+    message: 'Notez une vente et vos chiffres s’affichent ici. Sans compte ni connexion.',
+    action: 'Noter ma première vente',
+  },
+};

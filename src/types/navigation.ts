@@ -1,0 +1,31 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { HistoryPeriodUnit, Period } from '../domain/period';
+import type { CategorizedSale } from '../domain/sale';
+
+export type TabRoutes = {
+  Dashboard: undefined;
+  History: { period: Period<HistoryPeriodUnit> } | undefined;
+  Reports: undefined;
+  Settings: undefined;
+};
+
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** With `sale` the form edits it; without, it adds one. */
+  SaleForm: { sale?: CategorizedSale } | undefined;
+};
+
+export type TabRouteProps<Name extends keyof TabRoutes> = BottomTabScreenProps<TabRoutes, Name>;
+
+export type StackRouteProps<Name extends keyof StackRoutes> = NativeStackScreenProps<
+  StackRoutes,
+  Name
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends StackRoutes {}
+  }
+}
