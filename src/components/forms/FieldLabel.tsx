@@ -1,0 +1,9 @@
+import { Text } from '../ui/Text';
+
+export function FieldLabel({ label }: { label: string }) {
+  return (
+    <Text size="label" weight="medium" color="textSecondary" numberOfLines={1}>
+      {label}
+    </Text>
+  );
+}

@@ -1,0 +1,84 @@
+import { AccessibilityInfo } from 'react-native';
+import Toast, { type ToastPosition } from 'react-native-toast-message';
+import { createId } from '../../domain/createId';
+import type { ColorName } from '../../theme/colors';
+import type { IconName } from '../ui/Icon';
+
+export const TOAST_TYPE = 'themed';
+export const UNDO_TIMEOUT_MS = 5_000;
+const SUCCESS_TIMEOUT_MS = 2_500;
+const ERROR_TIMEOUT_MS = 5_000;
+
+/** A toast is "closed" when it times out, is swiped away or is replaced by another toast. */
+export type UndoOutcome = 'undone' | 'closed';
+
+export interface ToastContent {
+  id: string;
+  message: string;
+  icon: IconName;
+  iconColor: ColorName;
+  onUndo?(): void;
+}
+
+interface ToastOptions extends Omit<ToastContent, 'id'> {
+  position: ToastPosition;
+  timeoutMs: number;
+  onClose?(): void;
+}
+
+// The library does not call `onHide` for a toast that another one replaces.
+let notifyVisibleToastClosed: (() => void) | undefined;
+
+function showToast({ position, timeoutMs, onClose, ...content }: ToastOptions): void {
+  notifyVisibleToastClosed?.();
+  notifyVisibleToastClosed = onClose;
+  AccessibilityInfo.announceForAccessibility(content.message);
+  Toast.show({
+    type: TOAST_TYPE,
+    position,
+    visibilityTime: timeoutMs,
+    onHide: onClose,
+    props: { id: createId(), ...content } satisfies ToastContent,
+  });
+}
+
+export function showSuccessToast(message: string): void {
+  showToast({
+    message,
+    icon: 'checkmark-circle',
+    iconColor: 'inverseAccent',
+    position: 'top',
+    timeoutMs: SUCCESS_TIMEOUT_MS,
+  });
+}
+
+export function showErrorToast(message: string): void {
+  showToast({
+    message,
+    icon: 'alert-circle',
+    iconColor: 'inverseDanger',
+    position: 'top',
+    timeoutMs: ERROR_TIMEOUT_MS,
+  });
+}
+
+/** Resolves when the toast leaves the screen. */
+export function showUndoToast(
+  options: Pick<ToastOptions, 'message' | 'icon' | 'iconColor' | 'position'>,
+): Promise<UndoOutcome> {
+  return new Promise(resolve => {
+    showToast({
+      ...options,
+      timeoutMs: UNDO_TIMEOUT_MS,
+      onClose: () => resolve('closed'),
+      onUndo: () => {
+        resolve('undone');
+        hideToast();
+      },
+    });
+  });
+}
+
+export function hideToast(): void {
+  Toast.hide();
+}

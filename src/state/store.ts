@@ -1,0 +1,28 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { useStore } from 'react-redux';
+import type { AppServices } from '../services/appServices';
+import { api } from './api';
+import { pendingDeletionsSlice } from './pendingDeletionsSlice';
+
+export function createAppStore(services: AppServices) {
+  return configureStore({
+    reducer: {
+      [api.reducerPath]: api.reducer,
+      pendingDeletions: pendingDeletionsSlice.reducer,
+    },
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        // These development checks walk every loaded sale on each action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(api.middleware),
+    // The default waits for an animation frame before it shows a query's result.
+    enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
+    devTools: __DEV__,
+  });
+}
+
+export type AppStore = ReturnType<typeof createAppStore>;
+
+export const useAppStore = useStore.withTypes<AppStore>();
