@@ -1,0 +1,12 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollingTabScreen, TabTitle } from '../../components/layout/TabScreen';
+
+export function HistoryScreen() {
+  const { t } = useTranslation();
+
+  return (
+    <ScrollingTabScreen>
+      <TabTitle title={t('common.tabs.History')} />
+    </ScrollingTabScreen>
+  );
+}

@@ -1,0 +1,64 @@
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { FormTextField } from '../../../components/forms/FormTextField';
+import { ValidationMessage } from '../../../components/forms/ValidationMessage';
+import { Column } from '../../../components/layout/Flex';
+import { Text } from '../../../components/ui/Text';
+import type { Currency } from '../../../domain/currency';
+import { useFormatter } from '../../../state/contexts';
+import { spacing } from '../../../theme/metrics';
+import type { SaleForm } from '../saleFormSchema';
+import { QuantityStepper } from './QuantityStepper';
+
+/** Fits the largest price, or the largest quantity between its two buttons. */
+const MIN_FIELD_WIDTH = 136;
+
+export function PriceFields({ form, currency }: { form: SaleForm; currency: Currency }) {
+  const { t } = useTranslation();
+  const { formatPlainAmount } = useFormatter();
+  const { errors } = useFormState({ control: form.control });
+
+  return (
+    <Column $gap="xs">
+      <FieldRow>
+        <FieldArea>
+          <FormTextField
+            control={form.control}
+            name="amountText"
+            label={t('saleForm.unitPrice')}
+            placeholder={formatPlainAmount(0)}
+            inputMode={currency.decimals === 0 ? 'numeric' : 'decimal'}
+            isBold
+            isMessageShown={false}
+            selectTextOnFocus
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus('quantityText')}
+            trailing={
+              <CurrencySymbol color="textSecondary">{currency.currencySymbol}</CurrencySymbol>
+            }
+          />
+        </FieldArea>
+        <FieldArea>
+          <QuantityStepper form={form} />
+        </FieldArea>
+      </FieldRow>
+      <ValidationMessage error={errors.amountText} />
+      <ValidationMessage error={errors.quantityText} />
+    </Column>
+  );
+}
+
+const FieldRow = styled.View`
+  flex-direction: row;
+  flex-wrap: wrap;
+  gap: ${spacing.md}px;
+`;
+
+const FieldArea = styled.View`
+  flex: 1 0 ${MIN_FIELD_WIDTH}px;
+`;
+
+const CurrencySymbol = styled(Text)`
+  padding: 0 ${spacing.md}px 0 ${spacing.xs}px;
+`;
