@@ -46,3 +46,7 @@ export function createSqlJsDatabase(openConnection: () => Promise<SqlJsConnectio
     },
   };
 }
+
+export function isReadStatement({ sql }: SqlStatement): boolean {
+  return /^\s*(SELECT|WITH|PRAGMA|EXPLAIN)\b/.test(sql);
+}

@@ -1,0 +1,58 @@
+import { expose } from 'comlink';
+import { delMany, entries, get, set } from 'idb-keyval';
+import initSqlJs from 'sql.js';
+import wasmUrl from 'sql.js/dist/sql-wasm.wasm?url';
+import type { Database, SqlStatement } from '../../src/services/database/database';
+import { createSqlJsDatabase, isReadStatement } from './sqlJsDatabase';
+
+// Exporting the database after each write would cost time in proportion to its size. Each write is
+// therefore appended to a journal under a numeric key, and the next launch folds it into a snapshot.
+interface Snapshot {
+  bytes: Uint8Array;
+  nextJournalKey: number;
+}
+
+let nextJournalKey = 0;
+
+const database = createSqlJsDatabase(async () => {
+  const sqlJs = await initSqlJs({ locateFile: () => wasmUrl });
+  const snapshot = await get<Snapshot>('snapshot');
+  const connection = new sqlJs.Database(snapshot?.bytes);
+  nextJournalKey = snapshot?.nextJournalKey ?? 0;
+
+  const journal = (await entries<number, SqlStatement[]>()).filter(
+    ([key]) => key >= nextJournalKey,
+  );
+  connection.run('PRAGMA foreign_keys = ON');
+  for (const [key, statements] of journal) {
+    connection.run('BEGIN');
+    statements.forEach(({ sql, parameters = [] }) => connection.run(sql, [...parameters]));
+    connection.run('COMMIT');
+    nextJournalKey = key + 1;
+  }
+
+  if (journal.length > 0) {
+    await set('snapshot', { bytes: connection.export(), nextJournalKey } satisfies Snapshot);
+    await delMany(journal.map(([key]) => key));
+  }
+  return connection;
+});
+
+const journaledDatabase: Database = {
+  open: database.open,
+
+  async execute<Row>(statement: SqlStatement) {
+    const rows = await database.execute<Row>(statement);
+    if (!isReadStatement(statement)) {
+      await set(nextJournalKey++, [statement]);
+    }
+    return rows;
+  },
+
+  async executeAtomically(statements) {
+    await database.executeAtomically(statements);
+    await set(nextJournalKey++, statements);
+  },
+};
+
+expose(journaledDatabase);
