@@ -15,6 +15,8 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** With `sale` the form edits it; without, it adds one. */
   SaleForm: { sale?: CategorizedSale } | undefined;
+  Profile: undefined;
+  Categories: undefined;
 };
 
 export type TabRouteProps<Name extends keyof TabRoutes> = BottomTabScreenProps<TabRoutes, Name>;

@@ -9,6 +9,8 @@ import { DashboardScreen } from '../../screens/dashboard/DashboardScreen';
 import { HistoryScreen } from '../../screens/history/HistoryScreen';
 import { ReportsScreen } from '../../screens/reports/ReportsScreen';
 import { SaleFormScreen } from '../../screens/saleForm/SaleFormScreen';
+import { CategoriesScreen } from '../../screens/settings/categories/CategoriesScreen';
+import { ProfileScreen } from '../../screens/settings/profile/ProfileScreen';
 import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import { durationsMs } from '../../theme/metrics';
 import type { StackRoutes, TabRoutes } from '../../types/navigation';
@@ -49,6 +51,8 @@ export function RootNavigator() {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabsScreen} />
         <Stack.Screen name="SaleForm" component={SaleFormScreen} options={MODAL_OPTIONS} />
+        <Stack.Screen name="Profile" component={ProfileScreen} />
+        <Stack.Screen name="Categories" component={CategoriesScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

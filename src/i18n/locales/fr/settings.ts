@@ -1,4 +1,91 @@
 import type { Translation } from '../../translation';
 import type { en } from '../en';
 
-export const settings: Translation<typeof en.settings> = {};
+export const settings: Translation<typeof en.settings> = {
+  preferences: 'Préférences',
+  yourData: 'Vos données',
+  profile: {
+    title: 'Profil',
+    cardSubtitle: 'Profil affiché sur vos rapports',
+    emptyCardTitle: 'Votre entreprise',
+    emptyCardSubtitle: 'Ajoutez votre nom et votre logo aux rapports',
+    previewTitle: 'En-tête de vos rapports',
+    company: 'Entreprise',
+    companyPlaceholder: 'Nom de votre entreprise',
+    ownerName: 'Votre nom',
+    ownerNamePlaceholder: 'Prénom et nom',
+    email: 'E-mail',
+    emailPlaceholder: 'nom@exemple.fr',
+    contactLine: 'Téléphone ou coordonnées',
+    contactLinePlaceholder: 'Téléphone, adresse ou SIRET',
+    saved: 'Profil enregistré',
+  },
+  logo: {
+    title: 'Logo',
+    add: 'Ajouter un logo',
+    replace: 'Changer de logo',
+    remove: 'Retirer le logo',
+    cropTitle: 'Recadrez votre logo',
+    pickFailed: 'Impossible d’ouvrir cette photo. Réessayez ou choisissez-en une autre.',
+  },
+  currency: {
+    title: 'Devise',
+    example: 'Exemple',
+    symbol: 'Symbole',
+    custom: 'Autre',
+    customSymbol: 'Votre symbole',
+    customSymbolPlaceholder: '4 caractères au plus, comme FCFA',
+    position: 'Position',
+    positions: { before: 'Avant', after: 'Après' },
+    notice: 'Seul le symbole change. Vos montants ne sont pas convertis.',
+  },
+  language: {
+    title: 'Langue',
+    notice: 'Les rapports et le rappel du soir utilisent aussi cette langue.',
+  },
+  appearance: {
+    title: 'Apparence',
+    themes: { dark: 'Sombre', light: 'Claire' },
+    descriptions: { dark: 'Plus reposante à l’intérieur', light: 'Plus lisible en plein soleil' },
+  },
+  reminder: {
+    title: 'Rappel du soir',
+    refused: 'Notifications désactivées dans les réglages du téléphone',
+    openSystemSettings: 'Ouvrir les réglages',
+    openFailed: 'Impossible d’ouvrir les réglages du téléphone.',
+    changeFailed: 'Impossible de modifier le rappel. Réessayez.',
+    notificationTitle: 'C’est l’heure de noter vos ventes',
+    notificationBody: 'Prenez une minute pour compléter votre journée.',
+  },
+  categories: {
+    title: 'Catégories',
+    emptyTitle: 'Aucune catégorie',
+    emptyMessage:
+      'Classez vos ventes, par exemple en Boissons ou Prestations. Chaque catégorie a son sous-total dans les rapports.',
+    add: 'Ajouter une catégorie',
+    addTitle: 'Nouvelle catégorie',
+    renameTitle: 'Renommer la catégorie',
+    name: 'Nom de la catégorie',
+    renameLabel: 'Renommer {{name}}',
+    deleteLabel: 'Supprimer {{name}}',
+    deleteTitle: 'Supprimer «\u00a0{{name}}\u00a0»\u00a0?',
+    deleteMessage_zero: 'Aucune vente n’utilise cette catégorie.',
+    deleteMessage_one: 'Sa vente est conservée et passe en «\u00a0Sans catégorie\u00a0».',
+    deleteMessage:
+      'Ses {{count, number}} ventes sont conservées et passent en «\u00a0Sans catégorie\u00a0».',
+    deleteFailed: 'Impossible de supprimer la catégorie. Réessayez.',
+    added: 'Catégorie ajoutée',
+    renamed: 'Catégorie renommée',
+    deleted: 'Catégorie supprimée',
+  },
+  deleteAll: {
+    title: 'Supprimer toutes les données',
+    dialogTitle: 'Tout supprimer\u00a0?',
+    message:
+      'Vos ventes, vos catégories, votre profil et vos réglages seront définitivement effacés de ce téléphone.',
+    confirmation: 'Tapez {{word}} pour confirmer',
+    confirm: 'Tout supprimer',
+    failed: 'Impossible de supprimer vos données. Réessayez.',
+    done: 'Toutes les données ont été supprimées',
+  },
+};

@@ -1,0 +1,8 @@
+import { useTranslation } from 'react-i18next';
+import { BrandHeader } from '../../../components/layout/BrandHeader';
+import { StackScreen } from '../../../components/layout/StackScreen';
+
+export function CategoriesScreen() {
+  const { t } = useTranslation();
+  return <StackScreen header={<BrandHeader title={t('settings.categories.title')} />} />;
+}

@@ -1,0 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useListCategoriesQuery } from '../../../state/categoryApi';
+import { useFormatter } from '../../../state/contexts';
+import { SettingsRow } from './SettingsRow';
+
+export function CategoriesRow() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatInteger } = useFormatter();
+  const { data: categories } = useListCategoriesQuery();
+
+  return (
+    <SettingsRow
+      icon="pricetags"
+      iconColor="violet"
+      title={t('settings.categories.title')}
+      value={categories && formatInteger(categories.length)}
+      onPress={() => navigation.navigate('Categories')}
+    />
+  );
+}
