@@ -49,7 +49,7 @@ export const productNameSchema = createNameSchema(MAX_PRODUCT_NAME_LENGTH, {
 });
 
 export const unitAmountSchema = z
-  .number()
+  .number(toIssue('amountTooLarge'))
   .min(1, toIssue('amountNotPositive'))
   .max(MAX_UNIT_AMOUNT_MINOR, toIssue('amountTooLarge'))
   .int(toIssue('amountTooPrecise'));

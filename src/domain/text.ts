@@ -1,9 +1,7 @@
 const LIGATURE_EXPANSIONS: Record<string, string> = { œ: 'oe', æ: 'ae', ß: 'ss' };
 
 // Pasted text carries these: controls other than whitespace, zero-width spaces, direction marks.
-
-const INVISIBLE_CHARACTERS =
-  /[\u0000-\u0008\u000e-\u001f\u007f\u00ad\u200b\u200e\u200f\u2060\ufeff]/g;
+const INVISIBLE_CHARACTERS = /(?!\s)\p{Cc}|[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]/gu;
 
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
