@@ -1,0 +1,32 @@
+import { hasPaymentSplit } from '../../domain/totals';
+import type { PagedDocument } from './layout/pagedDocument';
+import { paginateSections } from './layout/paginateSections';
+import { CONTENT_HEIGHT } from './layout/styles';
+import type { ReportContext } from './loadReportContext';
+import type { ReportData } from './loadReportData';
+import { createKeyFigures, createPaymentSummary } from './sections/figureTiles';
+import { createFooter } from './sections/footer';
+import { createLetterhead } from './sections/letterhead';
+import { createSalesTable } from './sections/salesTable';
+import { createSummaryTables } from './sections/summaryTables';
+
+export function buildReportDocument(context: ReportContext, data: ReportData): PagedDocument {
+  const { businessName, formatter, kind, language, request, title } = context;
+  const sections = [
+    createLetterhead(context),
+    createKeyFigures(context, data),
+    ...(hasPaymentSplit(data.paymentTotals) ? [createPaymentSummary(context, data)] : []),
+    ...(kind === 'full' ? [createSalesTable(context, data)] : createSummaryTables(context, data)),
+  ];
+  const bodyHeight = CONTENT_HEIGHT - createFooter(context, 1, 1).height;
+  const bodies = paginateSections(sections, bodyHeight);
+
+  return {
+    title: [businessName, title, formatter.formatDateRange(request)].filter(Boolean).join(' · '),
+    language,
+    pages: bodies.map((body, pageIndex) => ({
+      body,
+      footer: createFooter(context, pageIndex + 1, bodies.length),
+    })),
+  };
+}
