@@ -1,8 +1,9 @@
 import type { CategoryLabel } from './category';
 import type { LocalDate } from './localDate';
-import { type SaleTotals, ZERO_TOTALS } from './money';
+import { type SaleTotals, sumTotals, ZERO_TOTALS } from './money';
 import type { PaymentMethod } from './paymentMethod';
 import { type DateRange, listDates } from './period';
+import type { SaleFilter } from './sale';
 
 export interface DailyTotals extends SaleTotals {
   date: LocalDate;
@@ -33,4 +34,16 @@ export function fillMissingDays(
 /** A split is shown only when at least one sale has a payment method. */
 export function hasPaymentSplit(paymentTotals: readonly PaymentTotals[]): boolean {
   return paymentTotals.some(totals => totals.paymentMethod !== null);
+}
+
+/** Returns the totals of one payment method or, for `undefined`, of all of them. */
+export function sumPaymentTotals(
+  paymentTotals: readonly PaymentTotals[],
+  paymentMethod: SaleFilter['paymentMethod'],
+): SaleTotals {
+  return sumTotals(
+    paymentTotals.filter(
+      totals => paymentMethod === undefined || totals.paymentMethod === paymentMethod,
+    ),
+  );
 }
