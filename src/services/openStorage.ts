@@ -1,5 +1,6 @@
 import { createDefaultSettings, type Settings } from '../domain/settings';
 import type { AppServices, DeviceLocale } from './appServices';
+import { discardStagedData } from './backup/discardStagedData';
 import { migrateDatabase } from './database/migrateDatabase';
 import { purgeAllDeletedSales } from './database/saleDeletionRepository';
 import { buildSettingsReplacement, findSettings } from './database/settingsRepository';
@@ -25,5 +26,6 @@ export async function openStorage({
 
   // A failed cleanup, on a full disk for example, must not prevent reading the sales.
   await purgeAllDeletedSales(database).catch(logError);
+  await discardStagedData({ database, fileStorage }).catch(logError);
   await deleteAllExports(fileStorage).catch(logError);
 }

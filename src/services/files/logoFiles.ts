@@ -23,9 +23,16 @@ export async function readLogo(
   return (await fileStorage.getFileSize(path)) ? fileStorage.readBase64(path) : null;
 }
 
+export function createLogoPath(): string {
+  return `${LOGO_DIRECTORY}/${createId()}.jpg`;
+}
+
 /** Writes a new file and returns its `logoPath`, so a failed save leaves the old logo intact. */
-export async function writeLogo(fileStorage: FileStorage, logoBase64: string): Promise<string> {
-  const logoPath = `${LOGO_DIRECTORY}/${createId()}.jpg`;
+export async function writeLogo(
+  fileStorage: FileStorage,
+  logoBase64: string,
+  logoPath = createLogoPath(),
+): Promise<string> {
   await fileStorage.createDirectory(resolvePath(fileStorage, LOGO_DIRECTORY));
   await fileStorage.writeBase64(resolvePath(fileStorage, logoPath), logoBase64);
   return logoPath;

@@ -1,0 +1,34 @@
+import type { BackupSummary } from '../../domain/backup';
+import { buildCategoryInsert } from '../database/categoryRepository';
+import { buildProfileUpdate } from '../database/profileRepository';
+import { buildSettingsReplacement, getSettings } from '../database/settingsRepository';
+import * as staging from '../database/stagingRepository';
+import { createLogoPath, writeLogo } from '../files/logoFiles';
+import { logError } from '../logError';
+import { discardStagedData, type StorageServices } from './discardStagedData';
+
+/** Replaces all data in one transaction. A failure keeps the staged sales, for a retry. */
+export async function commitRestore(
+  services: StorageServices,
+  backup: BackupSummary,
+): Promise<void> {
+  const { database, fileStorage } = services;
+  const logoPath = createLogoPath();
+  await staging.stageLogoPaths(database, logoPath);
+  if (backup.logoBase64) {
+    await writeLogo(fileStorage, backup.logoBase64, logoPath);
+  }
+
+  const settings = { ...(await getSettings(database)), ...backup.settings };
+  await database.executeAtomically([
+    ...(await staging.buildCurrentSalesDeletion(database)),
+    { sql: 'DELETE FROM categories' },
+    ...backup.categories.map(buildCategoryInsert),
+    ...staging.buildStagedSalesCopy(backup.overview.saleCount),
+    buildProfileUpdate({ ...backup.profile, logoPath: backup.logoBase64 ? logoPath : null }),
+    buildSettingsReplacement({ ...settings, lastBackupAt: backup.createdAt }),
+  ]);
+
+  // The restore has succeeded, and the next launch repeats a cleanup that fails here.
+  await discardStagedData(services).catch(logError);
+}
