@@ -1,6 +1,7 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { StagedRestore } from '../domain/backup';
 import type { HistoryPeriodUnit, Period } from '../domain/period';
 import type { CategorizedSale } from '../domain/sale';
 
@@ -17,6 +18,8 @@ export type StackRoutes = {
   SaleForm: { sale?: CategorizedSale } | undefined;
   Profile: undefined;
   Categories: undefined;
+  Backup: undefined;
+  Restore: StagedRestore;
 };
 
 export type TabRouteProps<Name extends keyof TabRoutes> = BottomTabScreenProps<TabRoutes, Name>;

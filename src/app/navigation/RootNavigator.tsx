@@ -5,6 +5,8 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import { useTheme } from 'styled-components/native';
+import { BackupScreen } from '../../screens/backup/BackupScreen';
+import { RestoreScreen } from '../../screens/backup/RestoreScreen';
 import { DashboardScreen } from '../../screens/dashboard/DashboardScreen';
 import { HistoryScreen } from '../../screens/history/HistoryScreen';
 import { ReportsScreen } from '../../screens/reports/ReportsScreen';
@@ -53,6 +55,8 @@ export function RootNavigator() {
         <Stack.Screen name="SaleForm" component={SaleFormScreen} options={MODAL_OPTIONS} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="Categories" component={CategoriesScreen} />
+        <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="Restore" component={RestoreScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -3,6 +3,7 @@ import { version } from '../../../package.json';
 import { ScrollingTabScreen, TabTitle } from '../../components/layout/TabScreen';
 import { RowGroup } from '../../components/ui/RowGroup';
 import { Text } from '../../components/ui/Text';
+import { BackupRow } from '../backup/components/BackupRow';
 import { CategoriesRow } from './components/CategoriesRow';
 import { ProfileCard } from './components/ProfileCard';
 import { SettingsSection } from './components/SettingsSection';
@@ -17,6 +18,7 @@ export function SettingsScreen() {
       <SettingsSection title={t('settings.yourData')}>
         <RowGroup>
           <CategoriesRow />
+          <BackupRow />
         </RowGroup>
       </SettingsSection>
       <Text size="caption" color="textSecondary" align="center">

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { EmptyState } from '../../../components/ui/EmptyState';
+import { TextButton } from '../../../components/ui/TextButton';
 import { ReceiptIllustration } from './ReceiptIllustration';
 
 export function FirstUseCard() {
@@ -20,6 +21,11 @@ export function FirstUseCard() {
           icon="add"
           label={t('dashboard.firstUse.action')}
           onPress={() => navigation.navigate('SaleForm')}
+        />
+        <TextButton
+          label={t('backup.firstUseLink')}
+          color="textSecondary"
+          onPress={() => navigation.navigate('Backup')}
         />
       </EmptyState>
     </Card>
