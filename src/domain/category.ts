@@ -1,6 +1,7 @@
-import type { Timestamp } from './localDate';
+import { createId } from './createId';
+import { createTimestamp, type Timestamp } from './localDate';
 import { toNameKey } from './text';
-import { createNameSchema } from './validation';
+import { createNameSchema, toIssue } from './validation';
 
 export const MAX_CATEGORY_NAME_LENGTH = 30;
 export const CATEGORY_COLOR_COUNT = 8;
@@ -39,4 +40,16 @@ export function pickColorIndex(categories: readonly Category[]): number {
     (_, colorIndex) => categories.filter(category => category.colorIndex === colorIndex).length,
   );
   return usageCounts.indexOf(Math.min(...usageCounts));
+}
+
+export function createCategory(name: string, existingCategories: readonly Category[]): Category {
+  const colorIndex = pickColorIndex(existingCategories);
+  return { id: createId(), name, colorIndex, createdAt: createTimestamp() };
+}
+
+export function createUniqueCategoryNameSchema(otherCategories: readonly Category[]) {
+  return categoryNameSchema.refine(
+    name => !findCategoryByName(otherCategories, name),
+    toIssue('categoryNameDuplicate'),
+  );
 }
