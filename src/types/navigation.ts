@@ -3,6 +3,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { StagedRestore } from '../domain/backup';
 import type { HistoryPeriodUnit, Period } from '../domain/period';
+import type { Product } from '../domain/product';
 import type { CategorizedSale } from '../domain/sale';
 
 export type TabRoutes = {
@@ -14,8 +15,8 @@ export type TabRoutes = {
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  /** With `sale` the form edits it; without, it adds one. */
-  SaleForm: { sale?: CategorizedSale } | undefined;
+  /** With `sale` the form edits it; without, it adds one, filled in from `product`. */
+  SaleForm: { sale?: CategorizedSale; product?: Product } | undefined;
   Profile: undefined;
   Categories: undefined;
   Backup: undefined;

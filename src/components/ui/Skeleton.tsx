@@ -16,7 +16,7 @@ export function Skeleton({ cardHeights }: { cardHeights: readonly number[] }) {
   );
 }
 
-const Placeholder = styled(FlushCard)<{ $height: number }>`
+export const Placeholder = styled(FlushCard)<{ $height: number }>`
   height: ${({ $height }) => $height}px;
   opacity: 0.6;
 `;

@@ -53,6 +53,13 @@ const INITIAL_SCHEMA = [
       WHERE id = NEW.category_id AND NEW.deleted_at IS NULL;
   END`,
 
+  // Holds the quick-sale tiles still for one day. It is rebuilt from the sales, so no backup has it.
+  `CREATE TABLE quick_sale_tiles (
+    tile_index INTEGER PRIMARY KEY,
+    product_key TEXT NOT NULL,
+    assigned_on TEXT NOT NULL
+  )`,
+
   `CREATE TABLE profile (
     id INTEGER PRIMARY KEY CHECK (id = 1),
     owner_name TEXT NOT NULL DEFAULT '',
