@@ -37,7 +37,10 @@ const INITIAL_SCHEMA = [
     unit_amount_minor, quantity, payment_method, product_key, search_key, category_id
   )`,
   'CREATE INDEX sales_by_product ON sales (product_key, deleted_at, sold_at)',
-  'CREATE INDEX sales_by_category ON sales (category_id)',
+  // Holds each category's sales by payment method, so that a report's subtotals need no sorting.
+  `CREATE INDEX sales_by_category ON sales (
+    category_id, payment_method, deleted_at, sold_at, unit_amount_minor, quantity
+  )`,
 
   // A category's sale count has no period, so counting on demand would read every sale.
   `CREATE TRIGGER count_inserted_sale AFTER INSERT ON sales WHEN NEW.deleted_at IS NULL BEGIN
