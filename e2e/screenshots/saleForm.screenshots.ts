@@ -21,17 +21,24 @@ test('first sale', async ({ app, page }) => {
   await app.saveScreenshot('form-saved');
 });
 
-test('repeat sale', async ({ app }) => {
+test('repeat sale', async ({ app, page }) => {
   const { t } = app;
   await app.launch('sample');
   await app.pressButton(t('common.addSale'));
+  await app.saveScreenshot('form-frequent-products');
+
   await app.fillField(t('saleForm.product'), 'esp');
   await app.pressButton(/^Espresso,/);
   await app.fillField(t('saleForm.quantity'), '3');
+  await page.getByRole('checkbox', { name: t('common.paymentMethods.cash') }).click();
   await app.saveScreenshot('form-filled');
 
   await app.pressButton(t('common.close'));
   await app.saveScreenshot('form-discard-dialog');
+
+  await app.pressButton(t('common.discard.cancel'));
+  await app.pressButton(t('saleForm.saveAndAddAnother'));
+  await app.saveScreenshot('form-add-another');
 });
 
 test('editing extreme data', async ({ app, page }) => {

@@ -1,15 +1,14 @@
-import type { Product } from '../domain/product';
-import { searchProducts } from '../services/database/productRepository';
+import {
+  loadProductSuggestions,
+  type ProductSuggestions,
+  type SuggestionRequest,
+} from '../services/loadProductSuggestions';
 import { api, createQueryFn } from './api';
 
-const SUGGESTION_COUNT = 12;
-
-export const { useListProductSuggestionsQuery } = api.injectEndpoints({
+export const { useGetProductSuggestionsQuery } = api.injectEndpoints({
   endpoints: build => ({
-    listProductSuggestions: build.query<Product[], string>({
-      queryFn: createQueryFn(({ database }, searchText) =>
-        searchProducts(database, searchText, SUGGESTION_COUNT),
-      ),
+    getProductSuggestions: build.query<ProductSuggestions, SuggestionRequest>({
+      queryFn: createQueryFn(({ database }, request) => loadProductSuggestions(database, request)),
       providesTags: ['Sale', 'Category'],
     }),
   }),

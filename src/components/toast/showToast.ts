@@ -26,6 +26,20 @@ interface ToastOptions extends Omit<ToastContent, 'id'> {
   onClose?(): void;
 }
 
+type ToastAppearance = Pick<ToastOptions, 'icon' | 'iconColor' | 'position'>;
+
+export const SUCCESS_APPEARANCE: ToastAppearance = {
+  icon: 'checkmark-circle',
+  iconColor: 'inverseAccent',
+  position: 'top',
+};
+
+export const ERROR_APPEARANCE: ToastAppearance = {
+  icon: 'alert-circle',
+  iconColor: 'inverseDanger',
+  position: 'top',
+};
+
 // The library does not call `onHide` for a toast that another one replaces.
 let notifyVisibleToastClosed: (() => void) | undefined;
 
@@ -43,28 +57,16 @@ function showToast({ position, timeoutMs, onClose, ...content }: ToastOptions): 
 }
 
 export function showSuccessToast(message: string): void {
-  showToast({
-    message,
-    icon: 'checkmark-circle',
-    iconColor: 'inverseAccent',
-    position: 'top',
-    timeoutMs: SUCCESS_TIMEOUT_MS,
-  });
+  showToast({ ...SUCCESS_APPEARANCE, message, timeoutMs: SUCCESS_TIMEOUT_MS });
 }
 
 export function showErrorToast(message: string): void {
-  showToast({
-    message,
-    icon: 'alert-circle',
-    iconColor: 'inverseDanger',
-    position: 'top',
-    timeoutMs: ERROR_TIMEOUT_MS,
-  });
+  showToast({ ...ERROR_APPEARANCE, message, timeoutMs: ERROR_TIMEOUT_MS });
 }
 
 /** Resolves when the toast leaves the screen. */
 export function showUndoToast(
-  options: Pick<ToastOptions, 'message' | 'icon' | 'iconColor' | 'position'>,
+  options: ToastAppearance & { message: string },
 ): Promise<UndoOutcome> {
   return new Promise(resolve => {
     showToast({

@@ -1,16 +1,16 @@
 import { ScrollingTabScreen } from '../../components/layout/TabScreen';
 import { ErrorState } from '../../components/ui/ErrorState';
-import { Skeleton } from '../../components/ui/Skeleton';
 import { useToday } from '../../state/contexts';
 import { useGetDashboardQuery } from '../../state/dashboardApi';
 import { DashboardHeader } from './components/DashboardHeader';
+import { DashboardSkeleton } from './components/DashboardSkeleton';
 import { FigureTiles } from './components/FigureTiles';
 import { FirstUseCard } from './components/FirstUseCard';
 import { LatestSales } from './components/LatestSales';
 import { MonthCard } from './components/MonthCard';
+import { QuickSale } from './components/QuickSale';
 import { SevenDayCard } from './components/SevenDayCard';
-
-const SKELETON_CARD_HEIGHTS = [116, 82, 82, 148];
+import { useIsQuickSaleFirst } from './hooks/useIsQuickSaleFirst';
 
 export function DashboardScreen() {
   return (
@@ -23,21 +23,25 @@ export function DashboardScreen() {
 
 function DashboardCards() {
   const { data: dashboard, isError, refetch } = useGetDashboardQuery(useToday());
+  const isQuickSaleFirst = useIsQuickSaleFirst();
 
   if (isError) {
     return <ErrorState onRetry={refetch} />;
   }
   if (!dashboard) {
-    return <Skeleton cardHeights={SKELETON_CARD_HEIGHTS} />;
+    return <DashboardSkeleton />;
   }
 
   const hasSales = dashboard.latestSales.length > 0;
+  const quickSale = hasSales && <QuickSale tiles={dashboard.tiles} />;
   return (
     <>
-      <MonthCard revenueMinor={dashboard.monthTotals.revenueMinor} />
+      <MonthCard {...dashboard.monthTotals} />
       {!hasSales && <FirstUseCard />}
+      {isQuickSaleFirst && quickSale}
       <FigureTiles dashboard={dashboard} />
       {hasSales && <SevenDayCard dailyTotals={dashboard.lastSevenDays} />}
+      {!isQuickSaleFirst && quickSale}
       {hasSales && <LatestSales sales={dashboard.latestSales} />}
     </>
   );

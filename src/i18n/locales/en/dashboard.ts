@@ -1,5 +1,7 @@
 export const dashboard = {
   monthRevenue: '{{month}} revenue',
+  comparedDays: 'vs {{days}}',
+  monthSaleCount: '{{saleCount}} this month',
   todayRevenue: 'Today’s revenue',
   todaySales: 'Today’s sales',
   bestSeller: 'Best seller',
@@ -8,6 +10,15 @@ export const dashboard = {
   todayBar: 'Today',
   latestSales: 'Latest sales',
   seeAll: 'See all',
+  quickSale: {
+    title: 'Quick sale',
+    sellProduct: 'Sell {{productName}}, {{price}}',
+    openForm: 'Open in the sale form',
+    newProduct: 'New product',
+    saved: '{{productName}} × {{quantity, number}} · {{total}}',
+    saveFailed: 'Could not save the last {{productName}}. Try again.',
+    notSaved: 'Not saved',
+  },
   firstUse: {
     title: 'No sales yet',
     message: 'Log a sale and your figures appear here. No account or connection needed.',

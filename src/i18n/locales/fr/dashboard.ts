@@ -3,6 +3,8 @@ import type { en } from '../en';
 
 export const dashboard: Translation<typeof en.dashboard> = {
   monthRevenue: 'Chiffre d’affaires en {{month}}',
+  comparedDays: 'vs {{days}}',
+  monthSaleCount: '{{saleCount}} ce mois-ci',
   todayRevenue: 'Recette du jour',
   todaySales: 'Ventes du jour',
   bestSeller: 'Meilleure vente',
@@ -11,6 +13,15 @@ export const dashboard: Translation<typeof en.dashboard> = {
   todayBar: 'Auj.',
   latestSales: 'Dernières ventes',
   seeAll: 'Tout voir',
+  quickSale: {
+    title: 'Vente rapide',
+    sellProduct: 'Vendre {{productName}}, {{price}}',
+    openForm: 'Ouvrir dans le formulaire de vente',
+    newProduct: 'Nouveau produit',
+    saved: '{{productName}} × {{quantity, number}} · {{total}}',
+    saveFailed: 'Vente non enregistrée\u00a0: {{productName}}. Réessayez.',
+    notSaved: 'À refaire',
+  },
   firstUse: {
     title: 'Pas encore de vente',
     message: 'Notez une vente et vos chiffres s’affichent ici. Sans compte ni connexion.',

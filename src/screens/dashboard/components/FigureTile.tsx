@@ -8,6 +8,7 @@ import { Text } from '../../../components/ui/Text';
 import { useFormatter } from '../../../state/contexts';
 import type { ColorName } from '../../../theme/colors';
 import { spacing } from '../../../theme/metrics';
+import { heights } from '../dashboardLayout';
 
 interface FigureTileProps {
   icon: IconName;
@@ -42,6 +43,7 @@ export function FigureTile({ icon, color, label, figure, onPress }: FigureTilePr
 
 const Container = styled(PressableCard)`
   flex: 1;
+  min-height: ${heights.figureTile}px;
   justify-content: space-between;
   gap: ${spacing.xs}px;
   padding: ${spacing.md}px;

@@ -9,9 +9,8 @@ import type { DailyTotals } from '../../../domain/totals';
 import { capitalizeText } from '../../../i18n/dateFormat';
 import { useFormatter, useToday } from '../../../state/contexts';
 import { sizes, spacing } from '../../../theme/metrics';
+import { heights } from '../dashboardLayout';
 import { useOpenHistory } from '../hooks/useOpenHistory';
-
-const PLOT_HEIGHT = 72;
 
 export function SevenDayCard({ dailyTotals }: { dailyTotals: readonly DailyTotals[] }) {
   const { t } = useTranslation();
@@ -47,7 +46,7 @@ export function SevenDayCard({ dailyTotals }: { dailyTotals: readonly DailyTotal
       </Header>
       <BarChart
         bars={bars}
-        plotHeight={PLOT_HEIGHT}
+        plotHeight={heights.sevenDayPlot}
         onBarPress={date => openHistory('day', date)}
       />
     </Container>
@@ -55,6 +54,7 @@ export function SevenDayCard({ dailyTotals }: { dailyTotals: readonly DailyTotal
 }
 
 const Container = styled(FlushCard)`
+  min-height: ${heights.sevenDayCard}px;
   padding: 0 ${spacing.md}px ${spacing.md}px;
 `;
 

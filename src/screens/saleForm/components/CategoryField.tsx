@@ -33,16 +33,19 @@ export function CategoryField({ form }: { form: SaleForm }) {
   );
   const hiddenCount = options.length - visibleOptions.length;
 
+  /** Also drops an unconfirmed name, which would otherwise replace the selection on saving. */
+  function selectCategory(name: string | null) {
+    field.onChange(name);
+    form.resetField('newCategoryName');
+    setIsAdding(false);
+  }
+
   async function confirmNewCategory() {
     if (!(await form.trigger('newCategoryName'))) {
       return;
     }
     const name = normalizeName(form.getValues('newCategoryName'));
-    if (name !== '') {
-      field.onChange(findCategoryByName(categories, name)?.name ?? name);
-    }
-    form.setValue('newCategoryName', '', { shouldDirty: true });
-    setIsAdding(false);
+    selectCategory(findCategoryByName(categories, name)?.name ?? (name || selectedName));
   }
 
   return (
@@ -56,7 +59,7 @@ export function CategoryField({ form }: { form: SaleForm }) {
             icon={name === selectedName ? 'checkmark' : undefined}
             dotColor={getCategoryColor(colorIndex)}
             isSelected={name === selectedName}
-            onPress={() => field.onChange(name === selectedName ? null : name)}
+            onPress={() => selectCategory(name === selectedName ? null : name)}
           />
         ))}
         {hiddenCount > 0 && (

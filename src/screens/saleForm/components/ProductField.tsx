@@ -1,41 +1,52 @@
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
-import styled from 'styled-components/native';
 import { FormTextField } from '../../../components/forms/FormTextField';
-import { Column, Row } from '../../../components/layout/Flex';
-import { Chip } from '../../../components/ui/Chip';
+import { Column } from '../../../components/layout/Flex';
 import type { Product } from '../../../domain/product';
-import { useFormatter } from '../../../state/contexts';
-import { useListProductSuggestionsQuery } from '../../../state/productApi';
-import { spacing } from '../../../theme/metrics';
-import type { SaleForm, SaleFormValues } from '../saleFormSchema';
+import { useFormatter, useToday } from '../../../state/contexts';
+import { useGetProductSuggestionsQuery } from '../../../state/productApi';
+import type { SaleEntry } from '../saleEntry';
+import type { SaleForm } from '../saleFormSchema';
+import { ProductSuggestions } from './ProductSuggestions';
 
 const USER_EDIT = { shouldDirty: true, shouldValidate: true };
+const FREQUENT_PRODUCT_ROW_COUNT = 3;
 
-type SuggestedValues = Pick<SaleFormValues, 'amountText' | 'categoryName'>;
-
-export function ProductField({ form, isEditing }: { form: SaleForm; isEditing: boolean }) {
+export function ProductField({ form, entry }: { form: SaleForm; entry: SaleEntry }) {
   const { t } = useTranslation();
-  const { formatMoney, formatPlainAmount } = useFormatter();
-  const productName = useWatch({ control: form.control, name: 'productName' });
-  const { data: suggestions = [] } = useListProductSuggestionsQuery(productName);
-  const suggestedValuesRef = useRef<Partial<SuggestedValues>>({});
+  const { formatPlainAmount } = useFormatter();
+  const searchText = useWatch({ control: form.control, name: 'productName' });
+  const { data: suggestions } = useGetProductSuggestionsQuery({ searchText, today: useToday() });
+  const appliedProductRef = useRef(entry.product);
+  const isInitialFocusPendingRef = useRef(!entry.followsSavedSale);
+
+  // The keyboard would cover the frequent products, so it opens only when each has a tile.
+  useEffect(() => {
+    if (suggestions && isInitialFocusPendingRef.current) {
+      isInitialFocusPendingRef.current = false;
+      if (suggestions.kind === 'tilesOnly') {
+        form.setFocus('productName');
+      }
+    }
+  }, [form, suggestions]);
 
   /** Fills a field that is empty or holds an earlier suggestion, never the owner's own input. */
-  function fillField(name: keyof SuggestedValues, value: string | null) {
+  function fillField(name: 'amountText' | 'categoryName', product: Product) {
+    const getValue = ({ unitAmountMinor, categoryName }: Product) =>
+      name === 'amountText' ? formatPlainAmount(unitAmountMinor) : categoryName;
     const currentValue = form.getValues(name);
-    if (!currentValue || currentValue === suggestedValuesRef.current[name]) {
-      form.setValue(name, value, USER_EDIT);
-      suggestedValuesRef.current = { ...suggestedValuesRef.current, [name]: value };
+    const appliedProduct = appliedProductRef.current;
+    if (!currentValue || (appliedProduct && currentValue === getValue(appliedProduct))) {
+      form.setValue(name, getValue(product), USER_EDIT);
     }
   }
 
   function applySuggestion(product: Product) {
     form.setValue('productName', product.productName, USER_EDIT);
-    fillField('amountText', formatPlainAmount(product.unitAmountMinor));
-    fillField('categoryName', product.categoryName);
+    fillField('amountText', product);
+    fillField('categoryName', product);
+    appliedProductRef.current = product;
   }
 
   return (
@@ -45,41 +56,18 @@ export function ProductField({ form, isEditing }: { form: SaleForm; isEditing: b
         name="productName"
         label={t('saleForm.product')}
         placeholder={t('saleForm.productPlaceholder')}
-        autoFocus={!isEditing}
         autoCorrect={false}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('amountText')}
       />
-      {suggestions.length > 0 && (
-        <SuggestionArea>
-          <ScrollView
-            horizontal
-            keyboardShouldPersistTaps="handled"
-            showsHorizontalScrollIndicator={false}
-          >
-            <SuggestionRow $gap="sm">
-              {suggestions.map(product => (
-                <Chip
-                  key={product.productKey}
-                  label={product.productName}
-                  detail={formatMoney(product.unitAmountMinor)}
-                  onPress={() => applySuggestion(product)}
-                />
-              ))}
-            </SuggestionRow>
-          </ScrollView>
-        </SuggestionArea>
+      {suggestions && suggestions.products.length > 0 && (
+        <ProductSuggestions
+          products={suggestions.products}
+          maxRowCount={suggestions.kind === 'matches' ? 1 : FREQUENT_PRODUCT_ROW_COUNT}
+          onSelect={applySuggestion}
+        />
       )}
     </Column>
   );
 }
-
-// The suggestions scroll to the card's edges, past its padding.
-const SuggestionArea = styled.View`
-  margin: 0 -${spacing.lg}px -${spacing.xs}px;
-`;
-
-const SuggestionRow = styled(Row)`
-  padding: 0 ${spacing.lg}px;
-`;

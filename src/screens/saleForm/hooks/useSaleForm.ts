@@ -3,12 +3,11 @@ import { useMemo } from 'react';
 import { useForm } from 'react-hook-form';
 import type { Currency } from '../../../domain/currency';
 import { hasFraction } from '../../../domain/money';
-import type { CategorizedSale } from '../../../domain/sale';
 import { useFormatter, useServices, useSettings } from '../../../state/contexts';
+import type { SaleEntry } from '../saleEntry';
 import { createSaleFormSchema, type SaleForm } from '../saleFormSchema';
 
-/** Creates the form's state for a new sale, or for `editedSale`. */
-export function useSaleForm(editedSale: CategorizedSale | undefined) {
+export function useSaleForm({ editedSale, product, paymentMethod, soldAt }: SaleEntry) {
   const { clock } = useServices();
   const settings = useSettings();
   const { formatPlainAmount } = useFormatter();
@@ -24,17 +23,18 @@ export function useSaleForm(editedSale: CategorizedSale | undefined) {
     [currency, clock, editedSale],
   );
 
+  const initialProduct = editedSale ?? product;
   const form: SaleForm = useForm({
     resolver: zodResolver(schema),
     defaultValues: {
-      productName: editedSale?.productName ?? '',
-      amountText: editedSale ? formatPlainAmount(editedSale.unitAmountMinor) : '',
+      productName: initialProduct?.productName ?? '',
+      amountText: initialProduct ? formatPlainAmount(initialProduct.unitAmountMinor) : '',
       quantityText: String(editedSale?.quantity ?? 1),
-      categoryName: editedSale?.categoryName ?? null,
+      categoryName: initialProduct?.categoryName ?? null,
       newCategoryName: '',
-      paymentMethod: editedSale ? editedSale.paymentMethod : settings.defaultPaymentMethod,
+      paymentMethod,
       note: editedSale?.note ?? '',
-      soldAt: editedSale?.soldAt ?? null,
+      soldAt,
     },
   });
 

@@ -1,34 +1,46 @@
-import { useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { showErrorToast, showSuccessToast } from '../../../components/toast/showToast';
-import { createId } from '../../../domain/createId';
-import { useServices } from '../../../state/contexts';
+import { useServices, useSettings } from '../../../state/contexts';
 import { useSaveSaleMutation } from '../../../state/saleApi';
-import type { SaleForm } from '../saleFormSchema';
+import { useUpdateSettingsMutation } from '../../../state/settingsApi';
+import type { SaleEntry } from '../saleEntry';
+import type { SaleForm, SaleFormOutput } from '../saleFormSchema';
 
-interface SaleSubmissionOptions {
-  form: SaleForm;
-  editedSaleId: string | undefined;
-  onSaved(): void;
-}
-
-export function useSaleSubmission({ form, editedSaleId, onSaved }: SaleSubmissionOptions) {
+export function useSaleSubmission(form: SaleForm, { saleId, editedSale }: SaleEntry) {
   const { t } = useTranslation();
   const { haptics } = useServices();
+  const { defaultPaymentMethod } = useSettings();
   const [saveSale, { isLoading: isSaving }] = useSaveSaleMutation();
-  // The id is fixed when the form opens, so that a repeated tap or a retry stores one sale.
-  const [saleId] = useState(() => editedSaleId ?? createId());
+  const [updateSettings] = useUpdateSettingsMutation();
+  // Validation is asynchronous, so a second tap can arrive before `isSaving` is true.
+  const isSubmittingRef = useRef(false);
 
-  const submitSale = form.handleSubmit(async fields => {
+  async function storeSale(fields: SaleFormOutput, onSaved: () => void) {
     const { error } = await saveSale({ ...fields, id: saleId });
     if (error) {
       showErrorToast(t('saleForm.saveFailed'));
       return;
     }
+    if (!editedSale && fields.paymentMethod !== defaultPaymentMethod) {
+      updateSettings({ defaultPaymentMethod: fields.paymentMethod });
+    }
     haptics.triggerLightImpact();
-    showSuccessToast(t(editedSaleId ? 'saleForm.updated' : 'saleForm.saved'));
+    showSuccessToast(t(editedSale ? 'saleForm.updated' : 'saleForm.saved'));
     onSaved();
-  });
+  }
+
+  async function submitSale(onSaved: () => void) {
+    if (isSubmittingRef.current) {
+      return;
+    }
+    isSubmittingRef.current = true;
+    try {
+      await form.handleSubmit(fields => storeSale(fields, onSaved))();
+    } finally {
+      isSubmittingRef.current = false;
+    }
+  }
 
   return { submitSale, isSaving };
 }
