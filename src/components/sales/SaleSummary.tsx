@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { calculateLineTotal } from '../../domain/money';
 import type { CategorizedSale } from '../../domain/sale';
@@ -11,6 +12,9 @@ import { Text } from '../ui/Text';
 import { CategoryTag } from './CategoryTag';
 import { PAYMENT_METHOD_ICONS } from './paymentMethodIcons';
 
+/** Larger system text needs the room of the decorative initial. */
+const MAX_FONT_SCALE_WITH_INITIAL = 1.2;
+
 interface SaleSummaryProps {
   sale: CategorizedSale;
   /** The time or, in a list without day headings, the day. */
@@ -20,16 +24,19 @@ interface SaleSummaryProps {
 /** The content of a sale's row. The pressable around it takes `useSaleDescription` as its label. */
 export function SaleSummary({ sale, soldAtText }: SaleSummaryProps) {
   const { formatMoney, formatInteger } = useFormatter();
+  const { fontScale } = useWindowDimensions();
   const color = getCategoryColor(sale.categoryColorIndex);
   const [initial] = sale.productName.toUpperCase();
 
   return (
     <Container $gap="md">
-      <TintedCircle $color={color} $size={40}>
-        <Text weight="bold" color={color} allowFontScaling={false}>
-          {initial}
-        </Text>
-      </TintedCircle>
+      {fontScale <= MAX_FONT_SCALE_WITH_INITIAL && (
+        <TintedCircle $color={color} $size={40}>
+          <Text weight="bold" color={color} allowFontScaling={false}>
+            {initial}
+          </Text>
+        </TintedCircle>
+      )}
       <Fill $gap="xxs">
         <SpreadRow>
           <ShrinkingRow $gap="xs">

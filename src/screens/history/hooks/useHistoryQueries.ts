@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
+import { useIsTabSelected } from '../../../components/layout/useIsTabSelected';
+import type { SaleFilter } from '../../../domain/sale';
+import { type HistoryRequest, isLastPageFull } from '../../../services/history/loadHistory';
+import { useGetHistoryQuery, useGetHistoryTotalsQuery } from '../../../state/historyApi';
+
+/**
+ * `history` and `paymentTotals` are `undefined` while another period loads. Within a period they
+ * keep their previous value until the new one arrives, so that typing does not blank the screen.
+ */
+export function useHistoryQueries(filter: SaleFilter) {
+  const skip = !useIsTabSelected();
+  const [request, setRequest] = useState<HistoryRequest>({ filter, pageCount: 1 });
+  const { range, searchText } = request.filter;
+  const historyQuery = useGetHistoryQuery(request, { skip });
+  const totalsQuery = useGetHistoryTotalsQuery({ range, searchText }, { skip });
+
+  // A statement cannot be cancelled. Waiting for it drops the filters that were replaced meanwhile,
+  // so fast typing never builds a queue.
+  if (request.filter !== filter && !historyQuery.isFetching && !totalsQuery.isFetching) {
+    setRequest({ filter, pageCount: 1 });
+  }
+
+  function discardOtherPeriod<Result extends { filter: SaleFilter }>(result: Result | undefined) {
+    return shallowEqual(result?.filter.range, filter.range) ? result : undefined;
+  }
+
+  function loadNextPage() {
+    if (historyQuery.currentData && isLastPageFull(historyQuery.currentData)) {
+      setRequest({ ...request, pageCount: request.pageCount + 1 });
+    }
+  }
+
+  function retryQueries() {
+    historyQuery.refetch();
+    totalsQuery.refetch();
+  }
+
+  return {
+    history: discardOtherPeriod(historyQuery.data),
+    paymentTotals: discardOtherPeriod(totalsQuery.data)?.paymentTotals,
+    isError: historyQuery.isError || totalsQuery.isError,
+    loadNextPage,
+    retryQueries,
+  };
+}
