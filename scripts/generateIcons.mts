@@ -23,7 +23,7 @@ function parseSource() {
 }
 
 function getSourceAttribute(elementId: string, attributeName: string) {
-  return parseSource().getElementById(elementId)!.getAttribute(attributeName);
+  return parseSource().getElementById(elementId)!.getAttribute(attributeName)!;
 }
 
 function rasterizeIcon(pixelSize: number, cornerRadius: number) {
