@@ -1,4 +1,76 @@
 import type { Translation } from '../../translation';
 import type { en } from '../en';
 
-export const reports: Translation<typeof en.reports> = {};
+export const reports: Translation<typeof en.reports> = {
+  rangeType: 'Type de période',
+  more: 'Plus…',
+  moreRanges: 'Autres périodes',
+  rangeTypes: {
+    daily: 'Jour',
+    weekly: 'Semaine',
+    monthly: 'Mois',
+    quarterly: 'Trimestre',
+    yearly: 'Année',
+    custom: 'Au choix',
+  },
+  customDescription: 'Choisissez le premier et le dernier jour',
+  anchorDate: 'Date du rapport',
+  bounds: { start: 'Du', end: 'Au' },
+  total: 'Total',
+  byCategory: 'Par catégorie',
+  seeAllCategories: 'Voir les {{categoryCount, number}}',
+  empty: {
+    title: 'Aucune vente sur cette période',
+    message: 'Choisissez une autre date ou une période plus longue pour créer un rapport.',
+  },
+  generatePdf: 'Générer le PDF',
+  print: 'Imprimer',
+  exportCsv: 'Export CSV',
+  summaryPdf: 'Synthèse en PDF',
+  summaryPdfDescription: 'Les totaux, en une page ou deux',
+  tooLarge: {
+    title: 'Trop de ventes pour un PDF détaillé',
+    message:
+      'La limite est de {{maxSaleCount, number}}. Partagez ou imprimez la synthèse, ou exportez toutes les ventes en CSV.',
+  },
+  pdfProgress: 'Création du rapport',
+  pdfFailed: 'Impossible de créer le rapport. Réessayez.',
+  insights: {
+    revenueBy: {
+      hour: 'Recette par heure',
+      day: 'Recette par jour',
+      week: 'Recette par semaine',
+      month: 'Recette par mois',
+      year: 'Recette par année',
+    },
+    peak: 'Pic',
+    topProducts: 'Meilleures ventes',
+    quantitySold: '× {{quantity, number}}',
+    busiestWeekdays: 'Jours d’affluence',
+    averageWeekday: 'Le {{weekday}}, en moyenne',
+    busiestHours: 'Heures d’affluence',
+  },
+  csv: {
+    exportAll: 'Exporter toutes les ventes',
+    format: 'CSV',
+    noSales: 'Pas encore de vente à exporter.',
+    progress: 'Export des ventes',
+    failed: 'Impossible d’exporter vos ventes. Réessayez.',
+    subject: 'Ventes',
+    columns: {
+      date: 'Date',
+      time: 'Heure',
+      product: 'Produit',
+      category: 'Catégorie',
+      quantity: 'Quantité',
+      unitPrice: 'Prix unitaire',
+      total: 'Total',
+      currency: 'Devise',
+      paymentMethod: 'Moyen de paiement',
+      note: 'Note',
+      createdAt: 'Création (UTC)',
+      updatedAt: 'Modification (UTC)',
+      id: 'Identifiant',
+    },
+  },
+};
