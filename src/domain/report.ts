@@ -30,3 +30,17 @@ export function createReportRequest(
   const unit = PERIOD_UNITS_BY_RANGE_TYPE[rangeType];
   return { rangeType, anchorDate, ...resolvePeriod({ unit, anchorDate }) };
 }
+
+export function createCustomReportRequest({ start, end }: DateRange): ReportRequest {
+  return { rangeType: 'custom', anchorDate: end, start, end };
+}
+
+/** Sets one bound. The other one follows when the range would otherwise be reversed. */
+export function moveRangeBound(
+  range: DateRange,
+  bound: keyof DateRange,
+  date: LocalDate,
+): DateRange {
+  const movedRange = { ...range, [bound]: date };
+  return movedRange.start <= movedRange.end ? movedRange : { start: date, end: date };
+}

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import { SpreadRow } from '../../../components/layout/Flex';
+import { Sheet } from '../../../components/overlays/Sheet';
+import { Text } from '../../../components/ui/Text';
+import { TextButton } from '../../../components/ui/TextButton';
+import type { ReportSummary } from '../../../domain/reportSummary';
+import type { CategoryTotals } from '../../../domain/totals';
+import { getCategoryColor } from '../../../theme/colors';
+import { sizes, spacing } from '../../../theme/metrics';
+import { RankedBar } from './RankedBar';
+
+/** Further categories are in a sheet, so that they do not push "Generate PDF" off the screen. */
+const INLINE_CATEGORY_COUNT = 4;
+
+export function CategorySubtotals({ summary }: { summary: ReportSummary }) {
+  const { t } = useTranslation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const { totals, categoryTotals } = summary;
+
+  function renderSubtotal(category: CategoryTotals) {
+    const fraction = category.revenueMinor / totals.revenueMinor;
+    const percent = Math.round(fraction * 100);
+    return (
+      <RankedBar
+        key={category.categoryId ?? 'uncategorized'}
+        name={category.categoryName ?? t('common.uncategorized')}
+        detail={
+          percent > 0
+            ? t('common.percent', { value: percent })
+            : `<${t('common.percent', { value: 1 })}`
+        }
+        revenueMinor={category.revenueMinor}
+        fraction={fraction}
+        color={getCategoryColor(category.categoryColorIndex)}
+      />
+    );
+  }
+
+  return (
+    <>
+      <Header>
+        <Text role="heading" weight="bold" numberOfLines={1}>
+          {t('reports.byCategory')}
+        </Text>
+        {categoryTotals.length > INLINE_CATEGORY_COUNT && (
+          <TextButton
+            label={t('reports.seeAllCategories', { categoryCount: categoryTotals.length })}
+            onPress={() => setIsSheetOpen(true)}
+          />
+        )}
+      </Header>
+      {categoryTotals.slice(0, INLINE_CATEGORY_COUNT).map(renderSubtotal)}
+      {isSheetOpen && (
+        <Sheet title={t('reports.byCategory')} onClose={() => setIsSheetOpen(false)}>
+          {categoryTotals.map(renderSubtotal)}
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+/** The button's touch target extends into the card's padding. */
+const Header = styled(SpreadRow)`
+  min-height: ${sizes.touchTarget}px;
+  margin: -${spacing.md}px -${spacing.xs}px -${spacing.md}px 0;
+`;
