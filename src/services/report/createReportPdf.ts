@@ -21,6 +21,7 @@ export async function createReportPdf(
 ): Promise<SharedFile> {
   const context = await loadReportContext(services, request, kind);
   const data = await loadReportData(services.database, request, kind);
+  await control.reportProgress(0);
   const document = buildReportDocument(context, data);
 
   const path = await createExportPath(services.fileStorage, buildPdfFileName(context));

@@ -1,7 +1,7 @@
 import escapeHtml from 'lodash/escape';
 import type { Language } from '../../../domain/settings';
 import { type Box, renderBoxes } from './boxes';
-import { CONTENT_HEIGHT } from './styles';
+import { CONTENT_HEIGHT, PAGE_WIDTH } from './styles';
 import { STYLE_SHEET } from './styleSheet';
 
 interface Page {
@@ -24,7 +24,12 @@ function renderPage({ body, footer }: Page): string {
 export function renderDocumentHtml({ title, language, pages }: PagedDocument): string {
   return `<!DOCTYPE html>
 <html lang="${language}">
-<head><meta charset="utf-8"><title>${escapeHtml(title)}</title><style>${STYLE_SHEET}</style></head>
+<head>
+<meta charset="utf-8">
+<meta name="viewport" content="width=${PAGE_WIDTH}">
+<title>${escapeHtml(title)}</title>
+<style>${STYLE_SHEET}</style>
+</head>
 <body>${pages.map(renderPage).join('')}</body>
 </html>`;
 }

@@ -2,7 +2,7 @@ import { type Box, createSpacer, sumHeights } from './boxes';
 import { SECTION_GAP } from './styles';
 
 export interface SectionRow extends Box {
-  /** Set on totals, which must not start a page. */
+  /** Set on a row that must not start a page, such as a total. */
   isKeptWithPrevious?: boolean;
 }
 

@@ -25,7 +25,7 @@ function buildBoxRule([name, style]: [string, BoxStyle]): string {
 export const STYLE_SHEET = `
 @page { margin: 0; }
 html { -webkit-text-size-adjust: none; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-body { width: ${PAGE_WIDTH}px; margin: 0; font-family: Roboto, 'Helvetica Neue', Arial, sans-serif;
+body { width: ${PAGE_WIDTH}px; margin: 0 auto; font-family: Roboto, 'Helvetica Neue', Arial, sans-serif;
   font-variant-ligatures: no-common-ligatures; }
 section { padding: ${PAGE_MARGIN}px ${PAGE_MARGIN}px 0; }
 section + section { page-break-before: always; }

@@ -29,7 +29,7 @@ export interface TextStyle {
 export const TEXT_STYLES = {
   title: { fontSize: 22, lineHeight: 28, fontWeight: 700, color: colors.accentText },
   businessName: { fontSize: 22, lineHeight: 28, fontWeight: 700, color: colors.text },
-  figure: { fontSize: 19, lineHeight: 24, fontWeight: 700, color: colors.text },
+  figure: { fontSize: 18, lineHeight: 24, fontWeight: 700, color: colors.text },
   heading: { fontSize: 15, lineHeight: 20, fontWeight: 700, color: colors.text },
   columnHeading: { fontSize: 13, lineHeight: 17, fontWeight: 700, color: colors.onGradient },
   strong: { fontSize: 13, lineHeight: 17, fontWeight: 700, color: colors.text },

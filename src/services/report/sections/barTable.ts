@@ -8,6 +8,8 @@ const LABEL_WIDTH = 260;
 const COUNT_WIDTH = 96;
 const MIN_TOTAL_WIDTH = 120;
 const GAP_COUNT = 3;
+const MIN_ROWS_BEFORE_PAGE_BREAK = 7;
+const MIN_ROWS_AFTER_PAGE_BREAK = 3;
 
 export interface BarTableEntry {
   label: string;
@@ -52,13 +54,15 @@ export function createBarTable(
         createText(t('reportDocument.total'), 'columnHeading', totalWidth, 'right'),
       ]),
     ],
-    rows: entries.map(entry =>
-      createRow('bodyRow', [
+    rows: entries.map((entry, index) => ({
+      ...createRow('bodyRow', [
         createText(entry.label, 'body', LABEL_WIDTH),
         createBar(entry[barField] / maxValue, barWidth),
         createText(formatInteger(entry.count), 'body', COUNT_WIDTH, 'right'),
         createText(formatMoney(entry.revenueMinor), 'body', totalWidth, 'right'),
       ]),
-    ),
+      isKeptWithPrevious:
+        index < MIN_ROWS_BEFORE_PAGE_BREAK || entries.length - index < MIN_ROWS_AFTER_PAGE_BREAK,
+    })),
   };
 }

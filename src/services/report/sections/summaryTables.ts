@@ -59,7 +59,6 @@ function createPeriodTable(context: ReportContext, data: ReportData): Section {
 export function createSummaryTables(context: ReportContext, data: ReportData): Section[] {
   const { t } = context;
   return [
-    createPeriodTable(context, data),
     createBarTable(context, {
       heading: t('reportDocument.byCategory'),
       labelHeading: t('reportDocument.category'),
@@ -80,5 +79,6 @@ export function createSummaryTables(context: ReportContext, data: ReportData): S
       })),
       barField: 'count',
     }),
+    createPeriodTable(context, data),
   ];
 }
