@@ -6,6 +6,7 @@ import { Provider as ReduxProvider } from 'react-redux';
 import { ToastHost } from '../components/toast/ToastHost';
 import type { AppServices } from '../services/appServices';
 import { ServicesContext } from '../state/contexts';
+import { ReminderProvider } from '../state/ReminderProvider';
 import { createAppStore } from '../state/store';
 import { CrashScreen } from './FailureScreens';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -23,7 +24,9 @@ export function App({ services }: { services: AppServices }) {
             <Startup>
               <ErrorBoundary FallbackComponent={CrashScreen}>
                 <TodayProvider>
-                  <RootNavigator />
+                  <ReminderProvider>
+                    <RootNavigator />
+                  </ReminderProvider>
                 </TodayProvider>
               </ErrorBoundary>
               <ToastHost />

@@ -1,4 +1,4 @@
-import { configureStore } from '@reduxjs/toolkit';
+import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { useStore } from 'react-redux';
 import type { AppServices } from '../services/appServices';
 import { api } from './api';
@@ -16,7 +16,9 @@ export function createAppStore(services: AppServices) {
         // These development checks walk every loaded sale on each action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(api.middleware),
+      })
+        .prepend(createListenerMiddleware().middleware)
+        .concat(api.middleware),
     // The default waits for an animation frame before it shows a query's result.
     enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
     devTools: __DEV__,

@@ -23,3 +23,22 @@ export function buildCategoryInsert(category: Category): SqlStatement {
     parameters: [id, name, toNameKey(name), colorIndex, createdAt],
   };
 }
+
+export async function insertCategory(database: Database, category: Category): Promise<void> {
+  await database.execute(buildCategoryInsert(category));
+}
+
+export async function renameCategory(
+  database: Database,
+  { id, name }: Pick<Category, 'id' | 'name'>,
+): Promise<void> {
+  await database.execute({
+    sql: 'UPDATE categories SET name = ?, name_key = ? WHERE id = ?',
+    parameters: [name, toNameKey(name), id],
+  });
+}
+
+/** The foreign key sets `category_id` to NULL on the category's sales. */
+export async function deleteCategory(database: Database, categoryId: string): Promise<void> {
+  await database.execute({ sql: 'DELETE FROM categories WHERE id = ?', parameters: [categoryId] });
+}

@@ -7,6 +7,7 @@ export const settings = {
     emptyCardTitle: 'Your business',
     emptyCardSubtitle: 'Add your name and logo to reports',
     previewTitle: 'Top of your reports',
+    emptyPreview: 'Your logo and details will appear here.',
     company: 'Company',
     companyPlaceholder: 'Your business name',
     ownerName: 'Your name',
@@ -18,7 +19,6 @@ export const settings = {
     saved: 'Profile saved',
   },
   logo: {
-    title: 'Logo',
     add: 'Add a logo',
     replace: 'Replace logo',
     remove: 'Remove logo',

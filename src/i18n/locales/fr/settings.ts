@@ -10,6 +10,7 @@ export const settings: Translation<typeof en.settings> = {
     emptyCardTitle: 'Votre entreprise',
     emptyCardSubtitle: 'Ajoutez votre nom et votre logo aux rapports',
     previewTitle: 'En-tête de vos rapports',
+    emptyPreview: 'Votre logo et vos coordonnées apparaîtront ici.',
     company: 'Entreprise',
     companyPlaceholder: 'Nom de votre entreprise',
     ownerName: 'Votre nom',
@@ -21,7 +22,6 @@ export const settings: Translation<typeof en.settings> = {
     saved: 'Profil enregistré',
   },
   logo: {
-    title: 'Logo',
     add: 'Ajouter un logo',
     replace: 'Changer de logo',
     remove: 'Retirer le logo',

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { useIsTabSelected } from '../../../components/layout/useIsTabSelected';
 import { useListCategoriesQuery } from '../../../state/categoryApi';
 import { useFormatter } from '../../../state/contexts';
 import { SettingsRow } from './SettingsRow';
@@ -8,7 +9,7 @@ export function CategoriesRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatInteger } = useFormatter();
-  const { data: categories } = useListCategoriesQuery();
+  const { data: categories } = useListCategoriesQuery(undefined, { skip: !useIsTabSelected() });
 
   return (
     <SettingsRow
