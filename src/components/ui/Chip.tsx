@@ -46,7 +46,11 @@ export function Chip({
       aria-checked={isSelected}
       onPress={() => onPress()}
     >
-      <Pill $fill={isSelected ? 'accent' : 'surfaceVariant'} $isCompact={isCompact}>
+      <Pill
+        $fill={isSelected ? 'accent' : 'surfaceVariant'}
+        $isCompact={isCompact}
+        $hasIcon={icon !== undefined}
+      >
         {icon && <Icon name={icon} size={16} color={contentColor} />}
         {!icon && dotColor && <ColorDot $color={dotColor} />}
         <Text size={textSize} weight="medium" color={contentColor} numberOfLines={1}>
@@ -83,13 +87,14 @@ const TouchTarget = styled(ScalePressable)`
   justify-content: center;
 `;
 
-const Pill = styled.View<{ $fill: ColorName; $isCompact: boolean }>`
+const Pill = styled.View<{ $fill: ColorName; $isCompact: boolean; $hasIcon: boolean }>`
   min-height: ${({ $isCompact }) => ($isCompact ? COMPACT_PILL_HEIGHT : PILL_HEIGHT)}px;
   flex-direction: row;
   align-items: center;
   justify-content: center;
   gap: ${spacing.xs}px;
-  padding: 0 ${spacing.md}px;
+  padding: 0
+    ${({ $isCompact, $hasIcon }) => spacing.md - ($isCompact || $hasIcon ? spacing.xxs : 0)}px;
   border-radius: ${radius.round}px;
   background-color: ${({ theme, $fill }) => theme.colors[$fill]};
 `;
