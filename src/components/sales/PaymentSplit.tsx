@@ -5,7 +5,7 @@ import { useFormatter } from '../../state/contexts';
 import { spacing } from '../../theme/metrics';
 import { Text } from '../ui/Text';
 
-/** The revenue of each payment method, side by side. Long amounts wrap to further lines. */
+/** The revenue of each payment method, in two or three columns. Long amounts wrap to further lines. */
 export function PaymentSplit({ paymentTotals }: { paymentTotals: readonly PaymentTotals[] }) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
@@ -15,7 +15,12 @@ export function PaymentSplit({ paymentTotals }: { paymentTotals: readonly Paymen
       {paymentTotals.map(({ paymentMethod, revenueMinor }) => {
         const label = t(`common.paymentMethods.${paymentMethod ?? 'unspecified'}`);
         return (
-          <Part key={label} accessible aria-label={`${label}, ${formatMoney(revenueMinor)}`}>
+          <Part
+            key={label}
+            $isHalfWidth={paymentTotals.length % 2 === 0}
+            accessible
+            aria-label={`${label}, ${formatMoney(revenueMinor)}`}
+          >
             <Text size="caption" color="textSecondary">
               {label}
             </Text>
@@ -33,6 +38,7 @@ const Parts = styled.View`
   gap: ${spacing.md}px;
 `;
 
-const Part = styled.View`
+const Part = styled.View<{ $isHalfWidth: boolean }>`
   flex-grow: 1;
+  min-width: ${({ $isHalfWidth }) => ($isHalfWidth ? 45 : 28)}%;
 `;

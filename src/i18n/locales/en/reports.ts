@@ -18,13 +18,12 @@ export const reports = {
   seeAllCategories: 'See all {{categoryCount, number}}',
   empty: {
     title: 'No sales in this range',
-    message: 'Choose another date or a longer range to create a report.',
+    message: 'Choose another date or a longer range.',
   },
   generatePdf: 'Generate PDF',
   print: 'Print',
   exportCsv: 'Export CSV',
   summaryPdf: 'Summary PDF',
-  summaryPdfDescription: 'Totals only, in a page or two',
   tooLarge: {
     title: 'Too many sales for a full PDF',
     message:

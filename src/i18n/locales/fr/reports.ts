@@ -21,13 +21,12 @@ export const reports: Translation<typeof en.reports> = {
   seeAllCategories: 'Voir les {{categoryCount, number}}',
   empty: {
     title: 'Aucune vente sur cette période',
-    message: 'Choisissez une autre date ou une période plus longue pour créer un rapport.',
+    message: 'Choisissez une autre date ou une période plus longue.',
   },
   generatePdf: 'Générer le PDF',
   print: 'Imprimer',
   exportCsv: 'Export CSV',
-  summaryPdf: 'Synthèse en PDF',
-  summaryPdfDescription: 'Les totaux, en une page ou deux',
+  summaryPdf: 'Synthèse PDF',
   tooLarge: {
     title: 'Trop de ventes pour un PDF détaillé',
     message:

@@ -11,8 +11,8 @@ import { getCategoryColor } from '../../../theme/colors';
 import { sizes, spacing } from '../../../theme/metrics';
 import { RankedBar } from './RankedBar';
 
-/** Further categories are in a sheet, so that they do not push "Generate PDF" off the screen. */
-const INLINE_CATEGORY_COUNT = 4;
+/** Further categories are in a sheet, so that they do not push the actions off the screen. */
+const INLINE_CATEGORY_COUNT = 3;
 
 export function CategorySubtotals({ summary }: { summary: ReportSummary }) {
   const { t } = useTranslation();

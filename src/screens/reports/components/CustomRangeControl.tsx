@@ -48,7 +48,7 @@ export function CustomRangeControl({ range, onChange }: CustomRangeControlProps)
 }
 
 const BoundButton = styled(DatePickerButton)`
-  min-height: ${sizes.input}px;
+  min-height: ${sizes.touchTarget}px;
   flex-direction: row;
   align-items: center;
   padding: ${spacing.xs}px ${spacing.md}px;

@@ -6,7 +6,7 @@ import { CategorySubtotals } from './CategorySubtotals';
 import { MaskableCard } from './MaskableCard';
 import { TotalFigures } from './TotalFigures';
 
-const SKELETON_CARD_HEIGHTS = [162, 184];
+const SKELETON_CARD_HEIGHTS = [162, 172];
 
 interface RangeSummaryProps {
   summary: ReportSummary | undefined;

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/ui/Card';
 import { ErrorState } from '../../../components/ui/ErrorState';
@@ -19,11 +20,9 @@ interface RangeInsightsProps {
 
 export function RangeInsights({ range, isPaused }: RangeInsightsProps) {
   const { t } = useTranslation();
-  const {
-    currentData: insights,
-    isError,
-    refetch,
-  } = useGetReportInsightsQuery(range, { skip: isPaused });
+  const { currentData, isError, refetch } = useGetReportInsightsQuery(range, { skip: isPaused });
+  // A tap on another period interrupts the rendering of the bars.
+  const insights = useDeferredValue(currentData);
 
   if (isError) {
     return (
