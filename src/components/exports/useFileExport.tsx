@@ -12,6 +12,8 @@ export interface FileExport<File> {
   icon: IconName;
   progressTitle: string;
   failureMessage: string;
+  /** Returns a message that replaces `failureMessage`, for an error whose cause is known. */
+  describeError?(error: unknown): string | undefined;
   createFile(control: TaskControl): Promise<File>;
   /** Opens the share sheet or the print dialog. */
   deliverFile(file: File): Promise<unknown>;
@@ -40,7 +42,7 @@ export function useFileExport() {
     });
 
     if (outcome.status === 'failed') {
-      showErrorToast(failureMessage);
+      showErrorToast(fileExport.describeError?.(outcome.error) ?? failureMessage);
     }
   }
 
