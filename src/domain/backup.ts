@@ -39,6 +39,8 @@ export interface StagedRestore {
   currentOverview: SalesOverview;
   /** The number of current sales that the backup does not hold. */
   lostSaleCount: number;
+  /** The number of current sales of which the backup holds an earlier version. */
+  editedSaleCount: number;
 }
 
 export interface BackupCoverage {

@@ -9,14 +9,14 @@ import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
 import type { StackRouteProps } from '../../types/navigation';
 import { BackupIdentity } from './components/BackupIdentity';
-import { Notice } from './components/Notice';
+import { LossNotice } from './components/LossNotice';
 import { OverviewComparison } from './components/OverviewComparison';
 import { useRestoreConfirmation } from './hooks/useRestoreConfirmation';
 
 /** Shows a staged backup beside the data that it would replace, and asks. */
 export function RestoreScreen({ route }: StackRouteProps<'Restore'>) {
   const { t } = useTranslation();
-  const { backup, currentOverview, lostSaleCount } = route.params;
+  const { backup, currentOverview, ...lossCounts } = route.params;
   const { confirmRestore, isRestoring, hasFailed } = useRestoreConfirmation(backup);
   const hasCurrentSales = currentOverview.saleCount > 0;
 
@@ -35,13 +35,7 @@ export function RestoreScreen({ route }: StackRouteProps<'Restore'>) {
   return (
     <StackScreen header={<BrandHeader title={t('backup.review.title')} />} footer={footer}>
       <BackupIdentity backup={backup} />
-      {hasCurrentSales && (
-        <Notice severity={lostSaleCount > 0 ? 'error' : 'success'}>
-          <Text size="label" weight="medium">
-            {t('backup.review.lostSales', { count: lostSaleCount })}
-          </Text>
-        </Notice>
-      )}
+      {hasCurrentSales && <LossNotice {...lossCounts} />}
       <OverviewComparison backup={backup} currentOverview={currentOverview} />
       <Text size="label" color="textSecondary" align="center">
         {t('backup.review.consequence')}

@@ -23,6 +23,7 @@ export async function commitRestore(
   await database.executeAtomically([
     ...(await staging.buildCurrentSalesDeletion(database)),
     { sql: 'DELETE FROM categories' },
+    { sql: 'DELETE FROM quick_sale_tiles' },
     ...backup.categories.map(buildCategoryInsert),
     ...staging.buildStagedSalesCopy(backup.overview.saleCount),
     buildProfileUpdate({ ...backup.profile, logoPath: backup.logoBase64 ? logoPath : null }),

@@ -27,9 +27,14 @@ async function stageBackupFile(
   }
 
   const currentOverview = await getSalesOverview(database);
-  const lostSaleCount = currentOverview.saleCount - (await staging.countRetainedSales(database));
+  const { matchingCount, editedCount } = await staging.countMatchingSales(database);
   await control.reportProgress(1);
-  return { backup, currentOverview, lostSaleCount };
+  return {
+    backup,
+    currentOverview,
+    lostSaleCount: currentOverview.saleCount - matchingCount,
+    editedSaleCount: editedCount,
+  };
 }
 
 /** Validates and stages the whole file. The owner's data is unchanged until `commitRestore`. */

@@ -1,3 +1,5 @@
+import chunk from 'lodash/chunk';
+import range from 'lodash/range';
 import type { Sale } from '../../domain/sale';
 import type { Database, SqlStatement, SqlValue } from './database';
 import { toSaleColumns } from './saleRepository';
@@ -30,11 +32,6 @@ export async function hasStagingTables(database: Database): Promise<boolean> {
   return rows.length > 0;
 }
 
-/** Returns the offset of each batch of `batchSize` among `itemCount` items. */
-function listBatchOffsets(itemCount: number, batchSize: number): number[] {
-  return Array.from({ length: Math.ceil(itemCount / batchSize) }, (_, index) => index * batchSize);
-}
-
 function buildStagingInsert(columnNames: string[], rows: SqlValue[][]): SqlStatement {
   const placeholders = `(${columnNames.map(() => '?').join(', ')})`;
   return {
@@ -51,12 +48,8 @@ export async function stageSales(database: Database, sales: readonly Sale[]): Pr
   }
   const columnNames = Object.keys(toSaleColumns(firstSale));
   const rows = sales.map(sale => Object.values(toSaleColumns(sale)));
-  const batchSize = Math.floor(MAX_PARAMETER_COUNT / columnNames.length);
-  await database.executeAtomically(
-    listBatchOffsets(rows.length, batchSize).map(offset =>
-      buildStagingInsert(columnNames, rows.slice(offset, offset + batchSize)),
-    ),
-  );
+  const batches = chunk(rows, Math.floor(MAX_PARAMETER_COUNT / columnNames.length));
+  await database.executeAtomically(batches.map(batch => buildStagingInsert(columnNames, batch)));
 }
 
 /** Records the current and the restored logo, one of which is unused however the restore ends. */
@@ -83,13 +76,16 @@ export function countDistinctStagedIds(database: Database): Promise<number> {
   return selectNumber(database, 'SELECT COUNT(DISTINCT id) AS value FROM staged_sales');
 }
 
-/** Counts the current sales that are also staged. */
-export function countRetainedSales(database: Database): Promise<number> {
-  return selectNumber(
-    database,
-    `SELECT COUNT(*) AS value FROM staged_sales CROSS JOIN sales ON sales.id = staged_sales.id
-     WHERE sales.deleted_at IS NULL`,
-  );
+/** Counts the current sales that are also staged, and those of them that were edited since. */
+export function countMatchingSales(
+  database: Database,
+): Promise<{ matchingCount: number; editedCount: number }> {
+  return selectRow(database, {
+    sql: `SELECT COUNT(*) AS matchingCount,
+            COALESCE(SUM(sales.updated_at > staged_sales.updated_at), 0) AS editedCount
+          FROM staged_sales CROSS JOIN sales ON sales.id = staged_sales.id
+          WHERE sales.deleted_at IS NULL`,
+  });
 }
 
 /** Builds the statements that empty the sales table, from its last row to its first. */
@@ -98,14 +94,14 @@ export async function buildCurrentSalesDeletion(database: Database): Promise<Sql
     database,
     'SELECT COALESCE(MAX(sequence_number), 1) AS value FROM sales',
   );
-  return listBatchOffsets(lastSequenceNumber, MAX_ROWS_PER_STATEMENT)
+  return range(0, lastSequenceNumber, MAX_ROWS_PER_STATEMENT)
     .reverse()
     .map(offset => ({ sql: 'DELETE FROM sales WHERE sequence_number > ?', parameters: [offset] }));
 }
 
 /** A staged row has no sequence_number, so the copy numbers the sales in file order. */
 export function buildStagedSalesCopy(saleCount: number): SqlStatement[] {
-  return listBatchOffsets(saleCount, MAX_ROWS_PER_STATEMENT).map(offset => ({
+  return range(0, saleCount, MAX_ROWS_PER_STATEMENT).map(offset => ({
     sql: 'INSERT INTO sales SELECT * FROM staged_sales WHERE rowid > ? ORDER BY rowid LIMIT ?',
     parameters: [offset, MAX_ROWS_PER_STATEMENT],
   }));

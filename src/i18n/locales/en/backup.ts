@@ -73,6 +73,10 @@ export const backup = {
     lostSales_zero: 'Every sale on this phone is also in this backup.',
     lostSales_one: '1 sale on this phone is not in this backup and will be lost.',
     lostSales: '{{count, number}} sales on this phone are not in this backup and will be lost.',
+    editedSales_zero: 'No sale was edited after this backup.',
+    editedSales_one: '1 sale was edited after this backup. That change will be lost.',
+    editedSales:
+      '{{count, number}} sales were edited after this backup. Those changes will be lost.',
     consequence:
       'Restoring replaces all sales, categories, profile details and settings on this phone. It cannot be undone.',
     restore: 'Restore',

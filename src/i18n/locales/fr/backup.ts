@@ -82,6 +82,10 @@ export const backup: Translation<typeof en.backup> = {
     lostSales_one: '1 vente de ce téléphone ne figure pas dans cette sauvegarde et sera perdue.',
     lostSales:
       '{{count, number}} ventes de ce téléphone ne figurent pas dans cette sauvegarde et seront perdues.',
+    editedSales_zero: 'Aucune vente n’a été modifiée depuis cette sauvegarde.',
+    editedSales_one: '1 vente a été modifiée depuis cette sauvegarde. La modification sera perdue.',
+    editedSales:
+      '{{count, number}} ventes ont été modifiées depuis cette sauvegarde. Les modifications seront perdues.',
     consequence:
       'La restauration remplace les ventes, les catégories, le profil et les réglages de ce téléphone. Elle est définitive.',
     restore: 'Restaurer',

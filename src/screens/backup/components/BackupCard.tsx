@@ -1,6 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { InlineError } from '../../../components/forms/InlineError';
-import { ProgressDialog } from '../../../components/overlays/ProgressDialog';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { Text } from '../../../components/ui/Text';
@@ -10,7 +8,7 @@ import { BackupStatus } from './BackupStatus';
 
 export function BackupCard({ coverage }: { coverage: BackupCoverage }) {
   const { t } = useTranslation();
-  const { progress, errorMessage, createBackup, cancelBackup } = useBackupCreation();
+  const { isBusy, createBackup, progressDialog } = useBackupCreation();
 
   return (
     <Card>
@@ -18,18 +16,15 @@ export function BackupCard({ coverage }: { coverage: BackupCoverage }) {
       <Text size="label" color="textSecondary">
         {t(coverage.hasSales ? 'backup.create.description' : 'backup.status.noSales')}
       </Text>
-      <InlineError message={errorMessage} />
       {coverage.hasSales && (
-        <Button icon="share-outline" label={t('backup.create.action')} onPress={createBackup} />
-      )}
-      {progress !== null && (
-        <ProgressDialog
-          icon="shield-checkmark"
-          title={t('backup.create.progress')}
-          fraction={progress}
-          onCancel={cancelBackup}
+        <Button
+          icon="share-outline"
+          label={t('backup.create.action')}
+          isBusy={isBusy}
+          onPress={createBackup}
         />
       )}
+      {progressDialog}
     </Card>
   );
 }

@@ -1,33 +1,44 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useFileExport } from '../../../components/exports/useFileExport';
 import { showSuccessToast } from '../../../components/toast/showToast';
+import {
+  type BackupFile,
+  createBackupFile,
+  shareBackupFile,
+} from '../../../services/backup/backupFile';
 import { BackupFileError } from '../../../services/backup/backupFileError';
-import { shareBackup } from '../../../services/backup/shareBackup';
 import { api } from '../../../state/api';
 import { useServices } from '../../../state/contexts';
 import { useAppStore } from '../../../state/store';
-import { useTask } from '../../../state/useTask';
 
 export function useBackupCreation() {
   const { t } = useTranslation();
   const services = useServices();
   const store = useAppStore();
-  const { progress, runTask, cancelTask } = useTask();
-  const [errorMessage, setErrorMessage] = useState<string>();
+  const { isExporting, runExport, progressDialog } = useFileExport();
 
-  async function createBackup() {
-    setErrorMessage(undefined);
-    const outcome = await runTask(control => shareBackup(services, control));
-
-    if (outcome.status === 'failed') {
-      const { error } = outcome;
-      const isTooLarge = error instanceof BackupFileError && error.code === 'tooLarge';
-      setErrorMessage(t(isTooLarge ? 'backup.create.tooLarge' : 'backup.create.failed'));
-    } else if (outcome.status === 'completed' && outcome.result === 'shared') {
+  async function deliverFile(file: BackupFile) {
+    if ((await shareBackupFile(services, file)) === 'shared') {
       store.dispatch(api.util.invalidateTags(['Settings']));
       showSuccessToast(t('backup.create.success'));
     }
   }
 
-  return { progress, errorMessage, createBackup, cancelBackup: cancelTask };
+  function describeError(error: unknown) {
+    const isTooLarge = error instanceof BackupFileError && error.code === 'tooLarge';
+    return isTooLarge ? t('backup.create.tooLarge') : undefined;
+  }
+
+  function createBackup() {
+    runExport({
+      icon: 'shield-checkmark',
+      progressTitle: t('backup.create.progress'),
+      failureMessage: t('backup.create.failed'),
+      describeError,
+      createFile: control => createBackupFile(services, control),
+      deliverFile,
+    });
+  }
+
+  return { isBusy: isExporting, createBackup, progressDialog };
 }
