@@ -1,5 +1,5 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
-import { type ReactElement, useLayoutEffect, useMemo, useRef } from 'react';
+import { type ReactElement, useDeferredValue, useLayoutEffect, useMemo, useRef } from 'react';
 import { FlatList, Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSaleDeletion } from '../../../components/sales/useSaleDeletion';
 import type { CategorizedSale } from '../../../domain/sale';
@@ -10,8 +10,8 @@ import { DayHeading } from './DayHeading';
 import { SaleRow } from './SaleRow';
 
 /** The height of the mounted rows, and the distance at which the next page loads, in viewports. */
-const WINDOW_SIZE = 7;
-const INITIAL_ITEM_COUNT = 9;
+const WINDOW_SIZE = 5;
+const INITIAL_ITEM_COUNT = 8;
 
 interface SaleListProps {
   history: History | undefined;
@@ -37,16 +37,19 @@ export function SaleList({ history, header, emptyContent, onEndReached }: SaleLi
     [items],
   );
 
-  const { range, searchText, paymentMethod } = history?.filter ?? {};
+  // A new filter replaces every row. Mounting only the visible ones first shows them sooner.
+  const filterKey = JSON.stringify(history?.filter);
+  const isFilterNew = useDeferredValue(filterKey) !== filterKey;
+
   useLayoutEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [range?.start, range?.end, searchText, paymentMethod]);
+  }, [filterKey]);
 
   return (
     <FlatList
       ref={listRef}
       testID="sale-list"
-      data={items}
+      data={isFilterNew ? items.slice(0, INITIAL_ITEM_COUNT) : items}
       renderItem={renderItem}
       getItemLayout={getItemLayout}
       stickyHeaderIndices={headingIndices}
@@ -60,7 +63,7 @@ export function SaleList({ history, header, emptyContent, onEndReached }: SaleLi
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       onEndReachedThreshold={WINDOW_SIZE}
-      onEndReached={onEndReached}
+      onEndReached={isFilterNew ? undefined : onEndReached}
     />
   );
 }
