@@ -3,6 +3,9 @@ import { nativeNotifee } from '../../test/native/modules/mockModules';
 import { setDeviceTimeZone } from '../../test/native/modules/timeZone';
 import { reminderScheduler } from './reminderScheduler';
 
+const REPEAT_FREQUENCY_DAILY = 1;
+const ALARM_TYPE_SET_AND_ALLOW_WHILE_IDLE = 1;
+
 /** Returns what Notifee sends to its native module after validation. */
 async function scheduleReminder() {
   await reminderScheduler.schedule('Vos ventes du jour', 'Pensez à les noter.', 20, 0);
@@ -42,13 +45,11 @@ describe('schedule', () => {
   });
 
   test('repeats daily with an alarm that needs no permission', async () => {
-    const { AlarmType, RepeatFrequency } = require('@notifee/react-native');
-
     const { trigger } = await scheduleReminder();
 
     expect(trigger).toMatchObject({
-      repeatFrequency: RepeatFrequency.DAILY,
-      alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+      repeatFrequency: REPEAT_FREQUENCY_DAILY,
+      alarmManager: { type: ALARM_TYPE_SET_AND_ALLOW_WHILE_IDLE },
     });
   });
 

@@ -1,0 +1,39 @@
+import { render, screen } from '@testing-library/react-native';
+import { AppRegistry } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import './modules/fileSystemModule';
+import { nativeLocalize, nativeNotifee } from './modules/mockModules';
+import { installSqliteModule } from './modules/sqliteModule';
+
+const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+const STARTUP_TIMEOUT_MS = 60_000;
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+
+function loadRegisteredComponent() {
+  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+  require('../../index');
+  const [, getComponent] = registerComponent.mock.lastCall;
+  return getComponent();
+}
+
+const Root = loadRegisteredComponent();
+
+test('index.js starts the app on the adapters of a French phone', async () => {
+  await installSqliteModule();
+  nativeLocalize.getLocales.mockReturnValue([{ languageTag: 'fr-FR', languageCode: 'fr' }]);
+  nativeLocalize.getCurrencies.mockReturnValue(['EUR']);
+  nativeNotifee.getNotificationSettings.mockResolvedValue({ authorizationStatus: 0 });
+
+  render(
+    <SafeAreaInsetsContext value={NO_INSETS}>
+      <Root />
+    </SafeAreaInsetsContext>,
+  );
+
+  expect(
+    await screen.findByText('Pas encore de vente', {}, { timeout: STARTUP_TIMEOUT_MS }),
+  ).toBeOnTheScreen();
+});
