@@ -1,5 +1,5 @@
 // Runs the steps of a release build that need neither Xcode nor the Android SDK.
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { mkdirSync, readdirSync, readFileSync, rmSync, statSync } from 'node:fs';
 import { relative, sep } from 'node:path';
 
@@ -20,10 +20,22 @@ function readJson(path: string) {
   return JSON.parse(readFileSync(path, 'utf8'));
 }
 
-function runReactNativeCli(cliArguments: string[]): string {
-  return execFileSync(process.execPath, ['node_modules/react-native/cli.js', ...cliArguments], {
+/** Returns the standard output. Diagnostics go to the terminal. */
+function runCommand(command: string, commandArguments: string[]): string {
+  const { status, stdout, error } = spawnSync(command, commandArguments, {
     encoding: 'utf8',
+    stdio: ['ignore', 'pipe', 'inherit'],
   });
+  if (status !== 0) {
+    throw (
+      error ?? new Error(`${command} ${commandArguments.join(' ')} exited with status ${status}`)
+    );
+  }
+  return stdout;
+}
+
+function runReactNativeCli(cliArguments: string[]): string {
+  return runCommand(process.execPath, ['node_modules/react-native/cli.js', ...cliArguments]);
 }
 
 function assertEmpty(items: string[], description: string) {
@@ -74,7 +86,7 @@ function buildBundle(platform: string, bundlePath: string): string[] {
 function compileBytecode(bundlePath: string): number {
   const bytecodePath = `${bundlePath}.hbc`;
   const flags = ['-emit-binary', '-O', '-output-source-map', '-w'];
-  execFileSync(HERMESC_PATHS[process.platform]!, [...flags, '-out', bytecodePath, bundlePath]);
+  runCommand(HERMESC_PATHS[process.platform]!, [...flags, '-out', bytecodePath, bundlePath]);
   return statSync(bytecodePath).size;
 }
 
