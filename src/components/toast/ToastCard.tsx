@@ -17,7 +17,7 @@ import { type ToastContent, UNDO_TIMEOUT_MS } from './showToast';
 
 const COUNTDOWN_HEIGHT = 3;
 
-export function ToastCard({ message, icon, iconColor, onUndo }: ToastContent) {
+export function ToastCard({ id, message, icon, iconColor, onUndo }: ToastContent) {
   const { t } = useTranslation();
 
   return (
@@ -30,7 +30,7 @@ export function ToastCard({ message, icon, iconColor, onUndo }: ToastContent) {
           </Text>
         </Message>
         {onUndo && <TextButton label={t('common.undo')} color="inverseAccent" onPress={onUndo} />}
-        {onUndo && <UndoCountdown />}
+        {onUndo && <UndoCountdown key={id} />}
       </Surface>
     </Frame>
   );

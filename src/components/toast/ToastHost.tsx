@@ -8,7 +8,7 @@ import { ToastCard } from './ToastCard';
 // The library keeps a hidden toast mounted, where a screen reader could still reach its Undo.
 const toastConfig = {
   [TOAST_TYPE]: ({ props, isVisible }: ToastConfigParams<ToastContent>) =>
-    isVisible && <ToastCard key={props.id} {...props} />,
+    isVisible && <ToastCard {...props} />,
 };
 
 export function ToastHost() {
@@ -19,7 +19,7 @@ export function ToastHost() {
     <Toast
       config={toastConfig}
       type={TOAST_TYPE}
-      topOffset={insets.top + spacing.xs}
+      topOffset={Math.max(insets.top, spacing.sm)}
       bottomOffset={insets.bottom + sizes.tabBar + sizes.totalFooter + spacing.md}
       animationConfig={{ type: 'timing', duration: isMotionReduced ? 0 : durationsMs.fast }}
     />

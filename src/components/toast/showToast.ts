@@ -40,18 +40,22 @@ export const ERROR_APPEARANCE: ToastAppearance = {
   position: 'top',
 };
 
-// The library does not call `onHide` for a toast that another one replaces.
-let notifyVisibleToastClosed: (() => void) | undefined;
+// The library omits a toast's `onHide` when it is replaced, or hidden before its first render.
+let onVisibleToastClose: (() => void) | undefined;
+
+function notifyToastClosed(): void {
+  onVisibleToastClose?.();
+}
 
 function showToast({ position, timeoutMs, onClose, ...content }: ToastOptions): void {
-  notifyVisibleToastClosed?.();
-  notifyVisibleToastClosed = onClose;
+  notifyToastClosed();
+  onVisibleToastClose = onClose;
   AccessibilityInfo.announceForAccessibility(content.message);
   Toast.show({
     type: TOAST_TYPE,
     position,
     visibilityTime: timeoutMs,
-    onHide: onClose,
+    onHide: notifyToastClosed,
     props: { id: createId(), ...content } satisfies ToastContent,
   });
 }

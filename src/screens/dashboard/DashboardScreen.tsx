@@ -2,6 +2,7 @@ import { ScrollingTabScreen } from '../../components/layout/TabScreen';
 import { ErrorState } from '../../components/ui/ErrorState';
 import { useToday } from '../../state/contexts';
 import { useGetDashboardQuery } from '../../state/dashboardApi';
+import { selectDataOrError } from '../../state/selectDataOrError';
 import { DashboardHeader } from './components/DashboardHeader';
 import { DashboardSkeleton } from './components/DashboardSkeleton';
 import { FigureTiles } from './components/FigureTiles';
@@ -22,7 +23,11 @@ export function DashboardScreen() {
 }
 
 function DashboardCards() {
-  const { data: dashboard, isError, refetch } = useGetDashboardQuery(useToday());
+  const {
+    data: dashboard,
+    isError,
+    refetch,
+  } = useGetDashboardQuery(useToday(), { selectFromResult: selectDataOrError });
   const isQuickSaleFirst = useIsQuickSaleFirst();
 
   if (isError) {

@@ -34,7 +34,10 @@ describe('ranking', () => {
   });
 
   test('counts sales before units', async () => {
-    const database = await openTestDatabase([...buildSales('AA'), { productName: 'B', quantity: 50 }]);
+    const database = await openTestDatabase([
+      ...buildSales('AA'),
+      { productName: 'B', quantity: 50 },
+    ]);
 
     expect(await loadTileLetters(database)).toBe('AB....');
   });
@@ -53,7 +56,10 @@ describe('ranking', () => {
   });
 
   test('keeps the earlier products on the second day after a two-month break', async () => {
-    const database = await openTestDatabase([...buildSales('AAABB', '2026-11-15'), ...buildSales('C')]);
+    const database = await openTestDatabase([
+      ...buildSales('AAABB', '2026-11-15'),
+      ...buildSales('C'),
+    ]);
 
     expect(await loadTileLetters(database)).toBe('ABC...');
   });
@@ -66,7 +72,11 @@ describe('ranking', () => {
 
     const [product] = await loadQuickSaleTiles(database, TODAY);
 
-    expect(product).toMatchObject({ productName: 'Éclair', unitAmountMinor: 320, categoryName: 'Bakery' });
+    expect(product).toMatchObject({
+      productName: 'Éclair',
+      unitAmountMinor: 320,
+      categoryName: 'Bakery',
+    });
   });
 
   test('returns the tiles when their positions cannot be stored', async () => {

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, SpreadRow } from '../../../components/layout/Flex';
+import styled from 'styled-components/native';
+import { SpreadRow } from '../../../components/layout/Flex';
 import { SaleSummary } from '../../../components/sales/SaleSummary';
 import { useSaleDescription } from '../../../components/sales/useSaleDescription';
 import { RowGroup } from '../../../components/ui/RowGroup';
@@ -10,6 +12,7 @@ import { TextButton } from '../../../components/ui/TextButton';
 import { getDatePart, getTimePart } from '../../../domain/localDate';
 import type { CategorizedSale } from '../../../domain/sale';
 import { useFormatter, useToday } from '../../../state/contexts';
+import { spacing } from '../../../theme/metrics';
 import { useOpenHistory } from '../hooks/useOpenHistory';
 
 export function LatestSales({ sales }: { sales: readonly CategorizedSale[] }) {
@@ -18,7 +21,7 @@ export function LatestSales({ sales }: { sales: readonly CategorizedSale[] }) {
   const latestDate = sales[0] && getDatePart(sales[0].soldAt);
 
   return (
-    <Column>
+    <Container>
       <SpreadRow>
         <Text role="heading" weight="bold" numberOfLines={1}>
           {t('dashboard.latestSales')}
@@ -30,14 +33,15 @@ export function LatestSales({ sales }: { sales: readonly CategorizedSale[] }) {
       </SpreadRow>
       <RowGroup>
         {sales.map(sale => (
-          <LatestSaleRow key={sale.id} sale={sale} />
+          <LatestSaleRow key={sale.id} {...sale} />
         ))}
       </RowGroup>
-    </Column>
+    </Container>
   );
 }
 
-function LatestSaleRow({ sale }: { sale: CategorizedSale }) {
+// The sale's fields are the props, because each refetch returns new objects for the same rows.
+const LatestSaleRow = memo((sale: CategorizedSale) => {
   const navigation = useNavigation();
   const { formatRelativeDate, formatTime } = useFormatter();
   const today = useToday();
@@ -56,4 +60,8 @@ function LatestSaleRow({ sale }: { sale: CategorizedSale }) {
       <SaleSummary sale={sale} soldAtText={soldAtText} />
     </ScalePressable>
   );
-}
+});
+
+const Container = styled.View`
+  margin-top: ${spacing.sm}px;
+`;

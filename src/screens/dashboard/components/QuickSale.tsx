@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { SpreadRow } from '../../../components/layout/Flex';
@@ -11,7 +12,7 @@ import { useQuickSale } from '../hooks/useQuickSale';
 import { QuickSaleGrid } from './QuickSaleGrid';
 import { FreeTile, NewProductTile, QuickSaleTile } from './QuickSaleTile';
 
-export function QuickSale({ tiles }: { tiles: Tiles }) {
+export const QuickSale = memo(({ tiles }: { tiles: Tiles }) => {
   const { t } = useTranslation();
   const { paymentMethod, changePaymentMethod } = useDefaultPaymentMethod();
   const { sellProduct, failedProductKeys } = useQuickSale();
@@ -45,7 +46,7 @@ export function QuickSale({ tiles }: { tiles: Tiles }) {
     </Header>
   );
   return <QuickSaleGrid header={header} renderTile={renderTile} />;
-}
+});
 
 const Header = styled(SpreadRow)`
   flex-wrap: wrap;

@@ -13,6 +13,8 @@ import { radius, spacing } from '../../../theme/metrics';
 import { selectColor } from '../../../theme/themes';
 import { heights } from '../dashboardLayout';
 
+/** A longer name is set smaller, so that similar products can be told apart. */
+const MAX_FULL_SIZE_NAME_LENGTH = 12;
 /** A longer price takes the icon's width, so that it stays legible. */
 const MAX_PRICE_LENGTH_WITH_ICON = 9;
 
@@ -29,6 +31,8 @@ export function QuickSaleTile({ product, hasFailed, onPress }: QuickSaleTileProp
   const price = useFormatter().formatMoney(unitAmountMinor);
   const label = t('dashboard.quickSale.sellProduct', { productName, price });
   const failureText = t('dashboard.quickSale.notSaved');
+  const nameSize = productName.length > MAX_FULL_SIZE_NAME_LENGTH ? 'micro' : 'label';
+  const iconColor = categoryColorIndex === null ? 'accent' : getCategoryColor(categoryColorIndex);
   const openForm = () => navigation.navigate('SaleForm', { product });
 
   return (
@@ -40,7 +44,7 @@ export function QuickSaleTile({ product, hasFailed, onPress }: QuickSaleTileProp
       onLongPress={openForm}
       onPress={onPress}
     >
-      <Text size="label" weight="medium" numberOfLines={1}>
+      <Text size={nameSize} weight="medium" numberOfLines={1}>
         {productName}
       </Text>
       {hasFailed ? (
@@ -58,7 +62,7 @@ export function QuickSaleTile({ product, hasFailed, onPress }: QuickSaleTileProp
             />
           </Fill>
           {price.length <= MAX_PRICE_LENGTH_WITH_ICON && (
-            <Icon name="add-circle" size={19} color={getCategoryColor(categoryColorIndex)} />
+            <Icon name="add-circle" size={19} color={iconColor} />
           )}
         </Row>
       )}

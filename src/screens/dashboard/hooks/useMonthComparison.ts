@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { calculatePercentChange, getComparisonCutoff } from '../../../domain/monthComparison';
 import { useFormatter } from '../../../state/contexts';
 import { useGetPartialMonthTotalsQuery } from '../../../state/dashboardApi';
+import { selectDataOrError } from '../../../state/selectDataOrError';
 import { useNow } from '../../../state/useNow';
 
 export type Trend = 'up' | 'down' | 'flat';
@@ -26,7 +27,10 @@ function getTrend(percentChange: number): Trend {
 export function useMonthComparison(revenueMinor: number): MonthComparison | null | undefined {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
-  const { data: previous, isError } = useGetPartialMonthTotalsQuery(getComparisonCutoff(useNow()));
+  const cutoff = getComparisonCutoff(useNow());
+  const { data: previous, isError } = useGetPartialMonthTotalsQuery(cutoff, {
+    selectFromResult: selectDataOrError,
+  });
   if (isError) {
     return null;
   }

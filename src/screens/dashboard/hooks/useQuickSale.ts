@@ -16,7 +16,8 @@ import { useSerialQueue } from './useSerialQueue';
 export function useQuickSale() {
   const { t } = useTranslation();
   const { clock, haptics } = useServices();
-  const [saveSale] = useSaveSaleMutation();
+  // Selecting nothing keeps the write's status from rendering the tiles again.
+  const [saveSale] = useSaveSaleMutation({ selectFromResult: () => ({}) });
   const enqueueOperation = useSerialQueue();
   const { offerUndo, getOpenSale } = useQuickSaleUndo(enqueueOperation);
   // The next sale's toast replaces an error toast, so the tile shows the failure too.

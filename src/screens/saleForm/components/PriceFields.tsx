@@ -1,5 +1,6 @@
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { ValidationMessage } from '../../../components/forms/ValidationMessage';
@@ -13,11 +14,14 @@ import { QuantityStepper } from './QuantityStepper';
 
 /** Fits the largest price, or the largest quantity between its two buttons. */
 const MIN_FIELD_WIDTH = 136;
+/** Both fields and their gap, within the paddings of the screen and the card. */
+const MIN_ROW_WINDOW_WIDTH = 2 * MIN_FIELD_WIDTH + spacing.md + 4 * spacing.lg;
 
 export function PriceFields({ form, currency }: { form: SaleForm; currency: Currency }) {
   const { t } = useTranslation();
   const { formatPlainAmount } = useFormatter();
   const { errors } = useFormState({ control: form.control });
+  const isStacked = useWindowDimensions().width < MIN_ROW_WINDOW_WIDTH;
 
   return (
     <Column $gap="xs">
@@ -30,7 +34,7 @@ export function PriceFields({ form, currency }: { form: SaleForm; currency: Curr
             placeholder={formatPlainAmount(0)}
             inputMode={currency.decimals === 0 ? 'numeric' : 'decimal'}
             isBold
-            isMessageShown={false}
+            isMessageShown={isStacked}
             selectTextOnFocus
             submitBehavior="submit"
             onSubmitEditing={() => form.setFocus('quantityText')}
@@ -40,11 +44,11 @@ export function PriceFields({ form, currency }: { form: SaleForm; currency: Curr
           />
         </FieldArea>
         <FieldArea>
-          <QuantityStepper form={form} />
+          <QuantityStepper form={form} isMessageShown={isStacked} />
         </FieldArea>
       </FieldRow>
-      <ValidationMessage error={errors.amountText} />
-      <ValidationMessage error={errors.quantityText} />
+      {!isStacked && <ValidationMessage error={errors.amountText} />}
+      {!isStacked && <ValidationMessage error={errors.quantityText} />}
     </Column>
   );
 }

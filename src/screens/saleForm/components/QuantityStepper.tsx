@@ -10,7 +10,12 @@ import { quantityTextSchema, type SaleForm } from '../saleFormSchema';
 
 const BUTTON_STYLE = { color: 'accent', size: 36, hasCircle: true } as const;
 
-export function QuantityStepper({ form }: { form: SaleForm }) {
+interface QuantityStepperProps {
+  form: SaleForm;
+  isMessageShown: boolean;
+}
+
+export function QuantityStepper({ form, isMessageShown }: QuantityStepperProps) {
   const { t } = useTranslation();
   const quantityText = useWatch({ control: form.control, name: 'quantityText' });
   const quantity = quantityTextSchema.safeParse(quantityText).data ?? 0;
@@ -26,7 +31,7 @@ export function QuantityStepper({ form }: { form: SaleForm }) {
       label={t('saleForm.quantity')}
       inputMode="numeric"
       isBold
-      isMessageShown={false}
+      isMessageShown={isMessageShown}
       selectTextOnFocus
       style={styles.input}
       leading={

@@ -7,17 +7,17 @@ import { Card } from '../../../components/ui/Card';
 import { IconButton } from '../../../components/ui/IconButton';
 import { RowGroup } from '../../../components/ui/RowGroup';
 import type { Sale } from '../../../domain/sale';
+import { useSaleForm } from '../hooks/useSaleForm';
+import { useSaleSubmission } from '../hooks/useSaleSubmission';
 import type { SaleEntry } from '../saleEntry';
-import { PaymentMethodField } from './PaymentMethodField';
-import { SaveButtons } from './SaveButtons';
 import { CategoryField } from './CategoryField';
 import { LiveTotal } from './LiveTotal';
 import { NoteField } from './NoteField';
+import { PaymentMethodField } from './PaymentMethodField';
 import { PriceFields } from './PriceFields';
 import { ProductField } from './ProductField';
+import { SaveButtons } from './SaveButtons';
 import { SoldAtField } from './SoldAtField';
-import { useSaleForm } from '../hooks/useSaleForm';
-import { useSaleSubmission } from '../hooks/useSaleSubmission';
 
 interface SaleEditorProps {
   entry: SaleEntry;

@@ -3,6 +3,9 @@ import styled from 'styled-components/native';
 import { Row } from '../../../components/layout/Flex';
 import { Button } from '../../../components/ui/Button';
 
+/** Fits the French label beside the spinner. */
+const MIN_PRIMARY_WIDTH = 142;
+
 interface SaveButtonsProps {
   isSaving: boolean;
   isAddAnotherDisabled: boolean;
@@ -38,9 +41,6 @@ export function SaveButtons({
     </Row>
   );
 }
-
-/** Fits the French label beside the spinner. */
-const MIN_PRIMARY_WIDTH = 142;
 
 const SecondaryArea = styled.View`
   flex-shrink: 1;
