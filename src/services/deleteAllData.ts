@@ -1,5 +1,5 @@
 import type { AppServices } from './appServices';
-import type { Database } from './database/database';
+import type { Database, SqlStatement } from './database/database';
 import { MIGRATIONS } from './database/migrations';
 import { buildSettingsReplacement, getSettings } from './database/settingsRepository';
 import { deleteAllExports } from './files/exportFiles';
@@ -7,13 +7,19 @@ import { deleteAllLogos } from './files/logoFiles';
 import { logError } from './logError';
 import { getInitialSettings } from './openStorage';
 
-/** Sales come first, because dropping categories would otherwise update each of them. */
-const TABLE_NAMES = ['sales', 'categories', 'profile', 'settings'];
+/** Recreates every table. DELETE would visit each sale, to run its trigger and update its indexes. */
+async function buildSchemaReset(database: Database): Promise<SqlStatement[]> {
+  // Sales come first, because dropping categories would otherwise update each of them.
+  const tables = await database.execute<{ name: string }>({
+    sql: `SELECT name FROM sqlite_master
+          WHERE type = 'table' AND name NOT GLOB 'sqlite_*' AND name != 'android_metadata'
+          ORDER BY name = 'sales' DESC`,
+  });
+  const dropStatements = tables.map(({ name }) => `DROP TABLE ${name}`);
+  return [...dropStatements, ...MIGRATIONS.flat()].map(sql => ({ sql }));
+}
 
-// DELETE would visit every sale, to run its trigger and update its indexes.
-const SCHEMA_RESET_SQL = [...TABLE_NAMES.map(name => `DROP TABLE ${name}`), ...MIGRATIONS.flat()];
-
-/** Dropped rows stay readable in the file's free pages and, on iOS, in its write-ahead log. */
+/** Removes the dropped rows from the file's free pages and, on iOS, from its write-ahead log. */
 async function compactDatabase(database: Database): Promise<void> {
   await database.execute({ sql: 'VACUUM' });
   await database.execute({ sql: 'PRAGMA wal_checkpoint(TRUNCATE)' });
@@ -27,8 +33,10 @@ export async function deleteAllData({
 }: Pick<AppServices, 'database' | 'deviceLocale' | 'fileStorage'>): Promise<void> {
   // The system still holds this notification, and cancelling it requires its id.
   const { reminderNotificationId } = await getSettings(database);
+  // Zeroing each dropped page, Android's default, needs a journal as large as the database.
+  await database.execute({ sql: 'PRAGMA secure_delete = OFF' });
   await database.executeAtomically([
-    ...SCHEMA_RESET_SQL.map(sql => ({ sql })),
+    ...(await buildSchemaReset(database)),
     buildSettingsReplacement({ ...getInitialSettings(deviceLocale), reminderNotificationId }),
   ]);
 
