@@ -38,7 +38,10 @@ export async function renameCategory(
   });
 }
 
-/** The foreign key sets `category_id` to NULL on the category's sales. */
-export async function deleteCategory(database: Database, categoryId: string): Promise<void> {
-  await database.execute({ sql: 'DELETE FROM categories WHERE id = ?', parameters: [categoryId] });
+/** The category's sales are kept, and become uncategorized. */
+export function deleteCategory(database: Database, categoryId: string): Promise<void> {
+  return database.executeAtomically([
+    { sql: 'UPDATE sales SET category_id = NULL WHERE category_id = ?', parameters: [categoryId] },
+    { sql: 'DELETE FROM categories WHERE id = ?', parameters: [categoryId] },
+  ]);
 }
