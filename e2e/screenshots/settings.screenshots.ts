@@ -95,7 +95,8 @@ test('refused notifications', async ({ app, page }) => {
   await launchSettings(app);
   await page.evaluate(() => window.previewControls.denyNotifications());
   await page.getByRole('switch').click();
-  await page.getByText(app.t('settings.reminder.openSystemSettings')).scrollIntoViewIfNeeded();
+  await page.getByText(app.t('settings.reminder.refused')).waitFor();
+  await page.mouse.wheel(0, 200);
   await app.saveScreenshot('settings-reminder-refused');
 });
 
@@ -119,5 +120,6 @@ test('deleting all data', async ({ app, page }) => {
   await app.saveScreenshot('settings-delete-all-failed');
 
   await app.pressButton(t('settings.deleteAll.confirm'));
+  await page.getByRole('textbox').waitFor({ state: 'detached' });
   await app.saveScreenshot('settings-delete-all-done');
 });

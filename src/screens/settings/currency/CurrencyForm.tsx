@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { InlineError } from '../../../components/forms/InlineError';
+import { useIsKeyboardVisible } from '../../../components/layout/useIsKeyboardVisible';
 import { Button } from '../../../components/ui/Button';
 import {
   CURRENCY_POSITIONS,
@@ -38,6 +39,8 @@ export function CurrencyForm({ errorMessage, onSubmit }: CurrencyFormProps) {
     mode: 'onChange',
   });
   const { currencySymbol, currencyPosition } = form.watch();
+  // The symbols are hidden while the owner types, so that the field stays above the keyboard.
+  const isKeyboardVisible = useIsKeyboardVisible();
 
   function selectSymbolOption(option: SymbolOption) {
     if (option !== symbolOption) {
@@ -53,15 +56,17 @@ export function CurrencyForm({ errorMessage, onSubmit }: CurrencyFormProps) {
         currencySymbol={normalizeName(currencySymbol)}
         currencyPosition={currencyPosition}
       />
-      <OptionGrid<SymbolOption>
-        label={t('settings.currency.symbol')}
-        options={[
-          ...PRESET_CURRENCY_SYMBOLS.map(value => ({ value, label: value })),
-          { value: 'custom', label: t('settings.currency.custom') },
-        ]}
-        value={symbolOption}
-        onChange={selectSymbolOption}
-      />
+      {!isKeyboardVisible && (
+        <OptionGrid<SymbolOption>
+          label={t('settings.currency.symbol')}
+          options={[
+            ...PRESET_CURRENCY_SYMBOLS.map(value => ({ value, label: value })),
+            { value: 'custom', label: t('settings.currency.custom') },
+          ]}
+          value={symbolOption}
+          onChange={selectSymbolOption}
+        />
+      )}
       {symbolOption === 'custom' && (
         <FormTextField
           control={form.control}

@@ -6,7 +6,7 @@ import { Skeleton } from '../../../components/ui/Skeleton';
 import { useGetProfileQuery } from '../../../state/profileApi';
 import { ProfileForm } from './ProfileForm';
 
-const SKELETON_CARD_HEIGHTS = [140, 420];
+const SKELETON_CARD_HEIGHTS = [160, 420];
 
 export function ProfileScreen() {
   const { t } = useTranslation();

@@ -25,9 +25,11 @@ export function ReportHeaderPreview({ control }: { control: Control<ProfileDraft
     email = '',
     contactLine = '',
   } = useWatch({ control });
-  const title = normalizeName(company);
-  const detailLines = [ownerName, email, contactLine].map(normalizeName).filter(Boolean);
-  const hasText = title !== '' || detailLines.length > 0;
+  const title = normalizeName(company) || normalizeName(ownerName);
+  const detailLines = [ownerName, email, contactLine]
+    .map(normalizeName)
+    .filter(line => line !== '' && line !== title);
+  const isEmpty = !logoBase64 && title === '' && detailLines.length === 0;
 
   return (
     <ThemeProvider theme={themes.light}>
@@ -45,7 +47,7 @@ export function ReportHeaderPreview({ control }: { control: Control<ProfileDraft
                 {line}
               </Text>
             ))}
-            {!hasText && (
+            {isEmpty && (
               <Text size="label" color="textSecondary">
                 {t('settings.profile.emptyPreview')}
               </Text>
@@ -71,7 +73,7 @@ export function ReportHeaderPreview({ control }: { control: Control<ProfileDraft
 
 const Page = styled(Card)`
   gap: ${spacing.sm}px;
-  padding: ${spacing.md}px ${spacing.lg}px 0;
+  padding: ${spacing.md}px ${spacing.lg}px;
 `;
 
 const Header = styled(Row)`
@@ -97,8 +99,7 @@ const Rule = styled.View`
 
 const FigurePlaceholder = styled.View`
   flex: 1;
-  height: ${spacing.lg}px;
-  border-top-left-radius: ${radius.small}px;
-  border-top-right-radius: ${radius.small}px;
-  background-color: ${selectColor('surfaceVariant')};
+  height: ${spacing.xxl}px;
+  border-radius: ${radius.small}px;
+  background-color: ${selectColor('background')};
 `;
