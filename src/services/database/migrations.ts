@@ -36,6 +36,10 @@ const INITIAL_SCHEMA = [
     deleted_at, sold_at, sequence_number,
     unit_amount_minor, quantity, payment_method, product_key, search_key, category_id
   )`,
+  // Sums a year's payment split without the sort of GROUP BY, which takes five times as long.
+  `CREATE INDEX sales_by_payment ON sales (
+    payment_method, deleted_at, sold_at, sequence_number, unit_amount_minor, quantity, search_key
+  )`,
   'CREATE INDEX sales_by_product ON sales (product_key, deleted_at, sold_at)',
   // Holds each category's sales by payment method, so that a report's subtotals need no sorting.
   `CREATE INDEX sales_by_category ON sales (

@@ -3,7 +3,7 @@ import type { SaleFilter } from '../../domain/sale';
 import { toSearchKey } from '../../domain/text';
 import type { SqlStatement, SqlValue } from './database';
 
-/** Builds the WHERE condition of a filter. It selects one range of the sales_by_time index. */
+/** Builds the WHERE condition of a filter. It selects one range of an index. */
 export function buildSaleCondition(filter: SaleFilter): Required<SqlStatement> {
   const terms = ['deleted_at IS NULL', 'sold_at BETWEEN ? AND ?'];
   const parameters: SqlValue[] = [getStartOfDay(filter.range.start), getEndOfDay(filter.range.end)];

@@ -1,4 +1,5 @@
 import type { SaleTotals } from '../../domain/money';
+import { PAYMENT_METHODS } from '../../domain/paymentMethod';
 import type { SaleFilter } from '../../domain/sale';
 import type {
   CategoryTotals,
@@ -51,18 +52,21 @@ export function listCategoryTotals(
 }
 
 /** Lists the payment methods that have sales: cash, card, other, then "Not specified". */
-export function listPaymentTotals(
+export async function listPaymentTotals(
   database: Database,
   filter: SaleFilter,
 ): Promise<PaymentTotals[]> {
-  const condition = buildSaleCondition(filter);
-  return database.execute({
-    sql: `SELECT payment_method AS paymentMethod, ${TOTALS_COLUMNS}
-          FROM sales WHERE ${condition.sql} GROUP BY payment_method
-          ORDER BY CASE payment_method
-            WHEN 'cash' THEN 1 WHEN 'card' THEN 2 WHEN 'other' THEN 3 ELSE 4 END`,
-    parameters: condition.parameters,
+  const paymentMethods =
+    filter.paymentMethod === undefined ? [...PAYMENT_METHODS, null] : [filter.paymentMethod];
+  const conditions = paymentMethods.map(paymentMethod =>
+    buildSaleCondition({ ...filter, paymentMethod }),
+  );
+  const selectTotals = `SELECT payment_method AS paymentMethod, ${TOTALS_COLUMNS} FROM sales`;
+  const paymentTotals = await database.execute<PaymentTotals>({
+    sql: conditions.map(({ sql }) => `${selectTotals} WHERE ${sql}`).join(' UNION ALL '),
+    parameters: conditions.flatMap(({ parameters }) => parameters),
   });
+  return paymentTotals.filter(totals => totals.saleCount > 0);
 }
 
 /**
