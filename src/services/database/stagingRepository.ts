@@ -18,16 +18,15 @@ export function createStagingTables(database: Database): Promise<void> {
   ]);
 }
 
-export function dropStagingTables(database: Database): Promise<void> {
-  return database.executeAtomically([
-    { sql: 'DROP TABLE IF EXISTS staged_sales' },
-    { sql: 'DROP TABLE IF EXISTS staged_logos' },
-  ]);
+/** Drops staged_logos last, so that `hasStagingTables` stays true after an interruption. */
+export async function dropStagingTables(database: Database): Promise<void> {
+  await database.execute({ sql: 'DROP TABLE IF EXISTS staged_sales' });
+  await database.execute({ sql: 'DROP TABLE IF EXISTS staged_logos' });
 }
 
 export async function hasStagingTables(database: Database): Promise<boolean> {
   const rows = await database.execute({
-    sql: "SELECT name FROM sqlite_master WHERE name = 'staged_sales'",
+    sql: "SELECT name FROM sqlite_master WHERE name = 'staged_logos'",
   });
   return rows.length > 0;
 }

@@ -27,8 +27,7 @@ export const backup: Translation<typeof en.backup> = {
     success: 'Sauvegarde envoyée',
     failed:
       'Sauvegarde impossible. Vérifiez qu’il reste de la place sur ce téléphone, puis réessayez.',
-    tooLarge:
-      'Vos données dépassent 1\u00a0Go, la taille maximale d’une sauvegarde. Exportez plutôt vos ventes en CSV.',
+    tooLarge: 'Vos données dépassent 1\u00a0Go, la limite d’une sauvegarde. Exportez-les en CSV.',
   },
   choose: {
     title: 'Restaurer une sauvegarde',

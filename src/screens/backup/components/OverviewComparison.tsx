@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
+import type { StagedRestore } from '../../../domain/backup';
 import { getCurrencyDecimals } from '../../../domain/currency';
 import { createFormatter } from '../../../i18n/formatter';
-import type { StagedRestore } from '../../../domain/backup';
 import { FormatterContext, useServices, useSettings } from '../../../state/contexts';
 import { spacing } from '../../../theme/metrics';
 import { OverviewCard } from './OverviewCard';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { showSuccessToast } from '../../../components/toast/showToast';
-import { i18nInstances } from '../../../i18n/instances';
 import type { BackupSummary } from '../../../domain/backup';
+import { i18nInstances } from '../../../i18n/instances';
 import { discardStagedData } from '../../../services/backup/discardStagedData';
 import { logError } from '../../../services/logError';
 import { useCommitRestoreMutation } from '../../../state/backupApi';
