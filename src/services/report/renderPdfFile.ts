@@ -3,6 +3,7 @@ import chunk from 'lodash/chunk';
 import type { AppServices } from '../appServices';
 import type { TaskControl } from '../task';
 import { type PagedDocument, renderDocumentHtml } from './layout/pagedDocument';
+import { loadPdfLibrary } from './loadPdfLibrary';
 
 /** About 1,000 rows. Bounds the web view's memory, and its time under Android's 30 s timeout. */
 const PAGES_PER_PART = 25;
@@ -29,7 +30,7 @@ async function renderMergedParts(
   outputPath: string,
   control: TaskControl,
 ): Promise<void> {
-  const { PDFDocument, ParseSpeeds } = await import('@cantoo/pdf-lib');
+  const { PDFDocument, ParseSpeeds } = await loadPdfLibrary();
   const mergedPdf = await PDFDocument.create();
   mergedPdf.setTitle(document.title);
 

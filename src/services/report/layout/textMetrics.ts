@@ -36,10 +36,7 @@ export function estimateMaxTextWidth(texts: readonly string[], styleName: TextSt
 }
 
 /** Follows `overflow-wrap: break-word`: breaks at spaces, and inside a word wider than a line. */
-export function estimateLineCount(text: string, styleName: TextStyleName, width: number): number {
-  if (estimateTextWidth(text, styleName) <= width) {
-    return 1;
-  }
+function countWrappedLines(text: string, styleName: TextStyleName, width: number): number {
   const spaceWidth = estimateTextWidth(' ', styleName);
   let lineCount = 0;
   let remainingWidth = 0;
@@ -58,4 +55,15 @@ export function estimateLineCount(text: string, styleName: TextStyleName, width:
     }
   }
   return lineCount;
+}
+
+export function estimateLineCount(text: string, styleName: TextStyleName, width: number): number {
+  if (estimateTextWidth(text, styleName) <= width) {
+    return 1;
+  }
+  // A web view may also break after punctuation, which can either save or add a line.
+  return Math.max(
+    countWrappedLines(text, styleName, width),
+    countWrappedLines(text.replace(/[-–—/?](?=\S)/g, '$& '), styleName, width),
+  );
 }
