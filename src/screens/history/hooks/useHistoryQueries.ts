@@ -10,11 +10,15 @@ import { useGetHistoryQuery, useGetHistoryTotalsQuery } from '../../../state/his
  * keep their previous value until the new one arrives, so that typing does not blank the screen.
  */
 export function useHistoryQueries(filter: SaleFilter) {
-  const skip = !useIsTabSelected();
+  const isTabSelected = useIsTabSelected();
   const [request, setRequest] = useState<HistoryRequest>({ filter, pageCount: 1 });
   const { range, searchText } = request.filter;
-  const historyQuery = useGetHistoryQuery(request, { skip });
-  const totalsQuery = useGetHistoryTotalsQuery({ range, searchText }, { skip });
+  const historyQuery = useGetHistoryQuery(request, { skip: !isTabSelected });
+  // Statements run in order, so the totals of a whole period start after the rows have loaded.
+  const totalsQuery = useGetHistoryTotalsQuery(
+    { range, searchText },
+    { skip: !historyQuery.currentData },
+  );
 
   // A statement cannot be cancelled. Waiting for it drops the filters that were replaced meanwhile,
   // so fast typing never builds a queue.
@@ -32,16 +36,13 @@ export function useHistoryQueries(filter: SaleFilter) {
     }
   }
 
-  function retryQueries() {
-    historyQuery.refetch();
-    totalsQuery.refetch();
-  }
+  const failedQueries = [historyQuery, totalsQuery].filter(query => query.isError);
 
   return {
     history: discardOtherPeriod(historyQuery.data),
     paymentTotals: discardOtherPeriod(totalsQuery.data)?.paymentTotals,
-    isError: historyQuery.isError || totalsQuery.isError,
+    isError: failedQueries.length > 0,
     loadNextPage,
-    retryQueries,
+    retryQueries: () => failedQueries.forEach(query => query.refetch()),
   };
 }
