@@ -113,6 +113,7 @@ test('move to a new phone', async ({ app, page }) => {
     await page.getByText(/^[1-9]\d\s?%$/).waitFor();
     await app.saveScreenshot('backup-progress');
   });
+  await page.getByText(app.t('backup.create.success')).waitFor();
 
   await page.evaluate(() => window.previewControls.resetApp());
   await app.launch();

@@ -72,6 +72,14 @@ describe.each([
   });
 });
 
+test('reports the progress of writing, then of reading back', async () => {
+  const reportProgress = jest.fn();
+
+  await createBackupText(services, { reportProgress });
+
+  expect([...new Set(reportProgress.mock.calls.flat())]).toEqual([0.5, 1]);
+});
+
 test('leaves no file after a cancellation', async () => {
   const control = { reportProgress: jest.fn().mockRejectedValue(new TaskCancelledError()) };
 

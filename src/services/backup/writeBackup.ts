@@ -16,7 +16,7 @@ import { headerSchema, SALE_FIELDS, SIGNATURE } from './backupFormat';
 import { appendJsonLines } from './jsonLines';
 import { readBackup } from './readBackup';
 
-type BackupServices = Pick<AppServices, 'clock' | 'database' | 'fileStorage'>;
+export type BackupServices = Pick<AppServices, 'clock' | 'database' | 'fileStorage'>;
 
 /** The part of the progress that writing takes. Reading the file back takes the rest. */
 const WRITE_FRACTION = 0.5;

@@ -82,7 +82,7 @@ export const backup = {
     restore: 'Restore',
     replace: 'Replace my data',
     progress: 'Restoring your data',
-    progressMessage: 'Keep Tillday open. A large backup takes a moment.',
+    progressMessage: 'Keep Tillday open until this is done. A large backup can take a few minutes.',
     success: 'Backup restored',
     failed:
       'Could not restore. Nothing was changed. Check that this phone has free space, then try again.',

@@ -72,7 +72,7 @@ export const backup: Translation<typeof en.backup> = {
   },
   review: {
     title: 'Restaurer ce fichier\u00a0?',
-    madeOn: 'Sauvegarde du {{dateTime}}',
+    madeOn: 'Créée le {{dateTime}}',
     inBackup: 'Sauvegarde',
     onPhone: 'Ce téléphone',
     firstSale: 'Première vente',
@@ -90,7 +90,7 @@ export const backup: Translation<typeof en.backup> = {
     restore: 'Restaurer',
     replace: 'Remplacer mes données',
     progress: 'Restauration en cours',
-    progressMessage: 'Gardez Tillday ouvert. Une grosse sauvegarde demande un peu de temps.',
+    progressMessage: 'Gardez Tillday ouvert. Une grosse sauvegarde peut prendre quelques minutes.',
     success: 'Sauvegarde restaurée',
     failed:
       'Restauration impossible. Rien n’a été modifié. Vérifiez qu’il reste de la place sur ce téléphone, puis réessayez.',
