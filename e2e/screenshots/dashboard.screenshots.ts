@@ -5,9 +5,24 @@ test('first use', async ({ app }) => {
   await app.saveScreenshot('dashboard-first-use');
 });
 
+test('loading', async ({ app, page }) => {
+  // The database worker never receives the queries of revenue, so they stay pending.
+  await page.addInitScript(() => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (message: unknown) {
+      if (!JSON.stringify(message).includes('revenueMinor')) {
+        postMessage.call(this, message);
+      }
+    };
+  });
+  await app.launch();
+  await app.saveScreenshot('dashboard-loading');
+});
+
 for (const dataSet of ['sample', 'extreme'] as const) {
   test(`${dataSet} data`, async ({ app, page }) => {
     await app.launch(dataSet);
+    await page.getByRole('heading', { name: app.t('dashboard.quickSale.title') }).waitFor();
     await app.saveScreenshot(`dashboard-${dataSet}`);
 
     await page.mouse.move(100, 300);

@@ -3,7 +3,6 @@ import type { Product } from '../../domain/product';
 import { fillFreeTiles, TILE_COUNT, type Tiles } from '../../domain/quickSale';
 import type { Database } from '../database/database';
 import {
-  countStoredTiles,
   listFrequentProducts,
   listTileProducts,
   replaceTiles,
@@ -26,9 +25,7 @@ export async function loadQuickSaleTiles(database: Database, today: LocalDate): 
 
   const tiles = fillFreeTiles(storedTiles, await listFrequentProducts(database, TILE_COUNT));
   const hasNewTile = tiles.some((product, index) => product !== storedTiles[index]);
-  // The name of a product whose sales were all deleted must not stay in the table.
-  const hasObsoleteTile = (await countStoredTiles(database)) > tileProducts.length;
-  if (hasNewTile || hasObsoleteTile) {
+  if (hasNewTile) {
     // A failed write, on a full disk for example, must not prevent reading the Dashboard.
     await replaceTiles(database, today, tiles).catch(logError);
   }

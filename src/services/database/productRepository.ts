@@ -3,7 +3,6 @@ import type { Product } from '../../domain/product';
 import { RANKING_DAY_COUNT, type Tiles } from '../../domain/quickSale';
 import { toSearchKey } from '../../domain/text';
 import type { Database } from './database';
-import { selectRow } from './selectRow';
 
 /** Selects `Product` rows from `PRODUCTS_WITH_LAST_SALES`. */
 const PRODUCT_COLUMNS = `
@@ -81,11 +80,6 @@ export function listTileProducts(
           SELECT tileIndex, ${PRODUCT_COLUMNS} FROM ${PRODUCTS_WITH_LAST_SALES}`,
     parameters: [date],
   });
-}
-
-export async function countStoredTiles(database: Database): Promise<number> {
-  const sql = 'SELECT COUNT(*) AS tileCount FROM quick_sale_tiles';
-  return (await selectRow<{ tileCount: number }>(database, { sql })).tileCount;
 }
 
 export function replaceTiles(database: Database, date: LocalDate, tiles: Tiles): Promise<void> {

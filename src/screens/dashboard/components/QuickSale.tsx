@@ -12,10 +12,19 @@ import { useQuickSale } from '../hooks/useQuickSale';
 import { QuickSaleGrid } from './QuickSaleGrid';
 import { FreeTile, NewProductTile, QuickSaleTile } from './QuickSaleTile';
 
-export const QuickSale = memo(({ tiles }: { tiles: Tiles }) => {
+export function QuickSale({ tiles }: { tiles: Tiles }) {
+  const quickSale = useQuickSale();
+  return <QuickSalePanel tiles={tiles} {...quickSale} />;
+}
+
+interface QuickSalePanelProps extends ReturnType<typeof useQuickSale> {
+  tiles: Tiles;
+}
+
+// Memoized, because the mutation hooks render their component several times for each tap.
+const QuickSalePanel = memo(({ tiles, sellProduct, failedProductKeys }: QuickSalePanelProps) => {
   const { t } = useTranslation();
   const { paymentMethod, changePaymentMethod } = useDefaultPaymentMethod();
-  const { sellProduct, failedProductKeys } = useQuickSale();
 
   async function selectPaymentMethod(method: PaymentMethod | null) {
     if (!(await changePaymentMethod(method))) {

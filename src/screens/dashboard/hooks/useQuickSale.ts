@@ -11,13 +11,13 @@ import { useServices } from '../../../state/contexts';
 import { useSaveSaleMutation } from '../../../state/saleApi';
 import { useQuickSaleUndo } from './useQuickSaleUndo';
 import { useSerialQueue } from './useSerialQueue';
+import { useStableCallback } from './useStableCallback';
 
 /** Taps and undos run one at a time, so that each builds on what the previous one really stored. */
 export function useQuickSale() {
   const { t } = useTranslation();
   const { clock, haptics } = useServices();
-  // Selecting nothing keeps the write's status from rendering the tiles again.
-  const [saveSale] = useSaveSaleMutation({ selectFromResult: () => ({}) });
+  const [saveSale] = useSaveSaleMutation();
   const enqueueOperation = useSerialQueue();
   const { offerUndo, getOpenSale } = useQuickSaleUndo(enqueueOperation);
   // The next sale's toast replaces an error toast, so the tile shows the failure too.
@@ -56,5 +56,5 @@ export function useQuickSale() {
     enqueueOperation(() => storeSale(tappedSale, productKey));
   }
 
-  return { sellProduct, failedProductKeys };
+  return { sellProduct: useStableCallback(sellProduct), failedProductKeys };
 }
