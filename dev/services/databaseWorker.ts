@@ -3,7 +3,7 @@ import { delMany, entries, get, set } from 'idb-keyval';
 import initSqlJs from 'sql.js';
 import wasmUrl from 'sql.js/dist/sql-wasm.wasm?url';
 import type { Database, SqlStatement } from '../../src/services/database/database';
-import { createSqlJsDatabase, isReadStatement } from './sqlJsDatabase';
+import { createSqlJsDatabase, isWriteStatement } from './sqlJsDatabase';
 
 // Exporting the database after each write would cost time in proportion to its size. Each write is
 // therefore appended to a journal under a numeric key, and the next launch folds it into a snapshot.
@@ -43,7 +43,7 @@ const journaledDatabase: Database = {
 
   async execute<Row>(statement: SqlStatement) {
     const rows = await database.execute<Row>(statement);
-    if (!isReadStatement(statement)) {
+    if (isWriteStatement(statement)) {
       await set(nextJournalKey++, [statement]);
     }
     return rows;

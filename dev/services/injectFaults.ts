@@ -1,5 +1,5 @@
 import type { Database, SqlStatement } from '../../src/services/database/database';
-import { isReadStatement } from './sqlJsDatabase';
+import { isWriteStatement } from './sqlJsDatabase';
 
 export interface DatabaseFaults {
   isNextWriteFailing: boolean;
@@ -19,7 +19,7 @@ export function injectFaults(database: Database, faults: DatabaseFaults): Databa
     open: database.open,
 
     async execute<Row>(statement: SqlStatement) {
-      if (!isReadStatement(statement)) {
+      if (isWriteStatement(statement)) {
         throwWriteFault();
       } else if (faults.areReadsFailing) {
         throw new Error('simulated read failure');

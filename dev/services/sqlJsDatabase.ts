@@ -47,6 +47,6 @@ export function createSqlJsDatabase(openConnection: () => Promise<SqlJsConnectio
   };
 }
 
-export function isReadStatement({ sql }: SqlStatement): boolean {
-  return /^\s*(SELECT|WITH|PRAGMA|EXPLAIN)\b/.test(sql);
+export function isWriteStatement({ sql }: SqlStatement): boolean {
+  return /^\s*(INSERT|UPDATE|DELETE|CREATE|DROP)\b/.test(sql);
 }

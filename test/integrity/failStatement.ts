@@ -1,4 +1,4 @@
-import { isReadStatement } from '../../dev/services/sqlJsDatabase';
+import { isWriteStatement } from '../../dev/services/sqlJsDatabase';
 import type { Database, SqlStatement } from '../../src/services/database/database';
 
 const FAILING_STATEMENT = { sql: 'INSERT INTO missing_table VALUES (1)' };
@@ -19,7 +19,7 @@ export function failStatement(database: Database, failingIndex: number) {
   }
 
   database.execute = statement =>
-    execute(isReadStatement(statement) ? statement : replaceStatement(statement));
+    execute(isWriteStatement(statement) ? replaceStatement(statement) : statement);
   database.executeAtomically = statements => executeAtomically(statements.map(replaceStatement));
   return fault;
 }

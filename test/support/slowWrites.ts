@@ -1,4 +1,4 @@
-import { isReadStatement } from '../../dev/services/sqlJsDatabase';
+import { isWriteStatement } from '../../dev/services/sqlJsDatabase';
 
 /** Makes each write take `durationMs`. As on a phone, later statements wait behind it. */
 export function slowDownWrites(database, durationMs: number) {
@@ -17,7 +17,7 @@ export function slowDownWrites(database, durationMs: number) {
   }
 
   database.execute = statement =>
-    enqueueStatement(!isReadStatement(statement), () => execute(statement));
+    enqueueStatement(isWriteStatement(statement), () => execute(statement));
   database.executeAtomically = statements =>
     enqueueStatement(true, () => executeAtomically(statements));
 }
