@@ -22,7 +22,7 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:import/typescript'],
   plugins: ['import'],
-  ignorePatterns: ['android/', 'ios/', 'build/', 'coverage/', 'screenshots/', 'vendor/'],
+  ignorePatterns: ['android/', 'ios/', 'build/', 'coverage/', '/screenshots/', 'vendor/'],
   settings: { 'import/ignore': ['node_modules'] },
   rules: {
     curly: 'error',

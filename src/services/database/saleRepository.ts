@@ -1,5 +1,4 @@
-import { type Category, findCategoryByName, pickColorIndex } from '../../domain/category';
-import { createId } from '../../domain/createId';
+import { createCategory, findCategoryByName } from '../../domain/category';
 import { createTimestamp } from '../../domain/localDate';
 import type { CategorizedSale, Sale, SaleDraft } from '../../domain/sale';
 import { toNameKey, toSearchKey } from '../../domain/text';
@@ -72,12 +71,7 @@ async function resolveCategory(
   if (existingCategory) {
     return { categoryId: existingCategory.id, statements: [] };
   }
-  const newCategory: Category = {
-    id: createId(),
-    name,
-    colorIndex: pickColorIndex(categories),
-    createdAt: createTimestamp(),
-  };
+  const newCategory = createCategory(name, categories);
   return { categoryId: newCategory.id, statements: [buildCategoryInsert(newCategory)] };
 }
 
