@@ -15,6 +15,10 @@ async function selectMoreRange(app: AppDriver, page: Page, rangeType: ReportRang
   await selectRadio(page, app.t(`reports.rangeTypes.${rangeType}`));
 }
 
+function waitForCharts(page: Page) {
+  return page.getByRole('figure').first().waitFor();
+}
+
 async function scrollToChart(page: Page, index: number) {
   await page
     .getByRole('figure')
@@ -32,6 +36,7 @@ for (const dataSet of ['sample', 'extreme'] as const) {
   test(`${dataSet} data`, async ({ app, page }) => {
     await app.launch(dataSet);
     await app.openTab('Reports');
+    await waitForCharts(page);
     await app.saveScreenshot(`reports-${dataSet}`);
 
     await scrollToChart(page, 0);
@@ -88,7 +93,7 @@ test('many sales', async ({ app, page }) => {
 test('failures', async ({ app, page }) => {
   await app.launch('sample');
   await app.openTab('Reports');
-  await page.getByRole('figure').first().waitFor();
+  await waitForCharts(page);
   await page.evaluate(() => window.previewControls.setReadsFailing(true));
   await app.pressButton(app.t('reports.generatePdf'));
   await app.saveScreenshot('reports-error-pdf');

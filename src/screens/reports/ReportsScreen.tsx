@@ -57,9 +57,7 @@ function ReportContent({ request }: { request: ReportRequest }) {
         <RangeSummary summary={summary} isStale={isStale} />
       )}
       <ReportActions request={request} saleCount={saleCount} />
-      {saleCount > 0 && (
-        <RangeInsights key={`${range.start}/${range.end}`} range={range} isPaused={isStale} />
-      )}
+      {saleCount > 0 && <RangeInsights range={range} isPaused={isStale} />}
     </>
   );
 }

@@ -15,6 +15,7 @@ import { listTopProducts } from '../database/totalsRepository';
 const TOP_PRODUCT_COUNT = 5;
 
 export interface ReportInsights {
+  range: DateRange;
   trend: RevenueTrend;
   topProducts: ProductTotals[];
   weekdayTotals: WeekdayTotals[];
@@ -31,6 +32,7 @@ export async function loadReportInsights(
 
   const dailyTotals = sumByDate(datedHours);
   return {
+    range,
     trend: createRevenueTrend(dailyTotals, range),
     topProducts,
     weekdayTotals: sumByWeekday(dailyTotals),

@@ -13,7 +13,7 @@ export const reports: Translation<typeof en.reports> = {
     yearly: 'Année',
     custom: 'Au choix',
   },
-  customDescription: 'Choisissez le premier et le dernier jour',
+  customDescription: 'De date à date',
   anchorDate: 'Date du rapport',
   bounds: { start: 'Du', end: 'Au' },
   total: 'Total',

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { SpreadRow } from '../../../components/layout/Flex';
@@ -14,7 +14,7 @@ import { RankedBar } from './RankedBar';
 /** Further categories are in a sheet, so that they do not push the actions off the screen. */
 const INLINE_CATEGORY_COUNT = 3;
 
-export function CategorySubtotals({ summary }: { summary: ReportSummary }) {
+export const CategorySubtotals = memo(({ summary }: { summary: ReportSummary }) => {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { totals, categoryTotals } = summary;
@@ -59,7 +59,7 @@ export function CategorySubtotals({ summary }: { summary: ReportSummary }) {
       )}
     </>
   );
-}
+});
 
 /** The button's touch target extends into the card's padding. */
 const Header = styled(SpreadRow)`

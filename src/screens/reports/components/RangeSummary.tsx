@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { Card } from '../../../components/ui/Card';
 import { EmptyState, EmptyStateIcon } from '../../../components/ui/EmptyState';
 import { Skeleton } from '../../../components/ui/Skeleton';
 import type { ReportSummary } from '../../../domain/reportSummary';
 import { CategorySubtotals } from './CategorySubtotals';
-import { MaskableCard } from './MaskableCard';
+import { Mask } from './Mask';
 import { TotalFigures } from './TotalFigures';
 
 const SKELETON_CARD_HEIGHTS = [162, 172];
@@ -22,23 +23,29 @@ export function RangeSummary({ summary, isStale }: RangeSummaryProps) {
   }
   if (summary.totals.saleCount === 0) {
     return (
-      <MaskableCard isMasked={isStale}>
-        <EmptyState
-          illustration={<EmptyStateIcon icon="document-text-outline" />}
-          title={t('reports.empty.title')}
-          message={t('reports.empty.message')}
-        />
-      </MaskableCard>
+      <Card>
+        <Mask isMasked={isStale}>
+          <EmptyState
+            illustration={<EmptyStateIcon icon="document-text-outline" />}
+            title={t('reports.empty.title')}
+            message={t('reports.empty.message')}
+          />
+        </Mask>
+      </Card>
     );
   }
   return (
     <>
-      <MaskableCard isMasked={isStale}>
-        <TotalFigures summary={summary} />
-      </MaskableCard>
-      <MaskableCard isMasked={isStale}>
-        <CategorySubtotals summary={summary} />
-      </MaskableCard>
+      <Card>
+        <Mask isMasked={isStale}>
+          <TotalFigures summary={summary} />
+        </Mask>
+      </Card>
+      <Card>
+        <Mask isMasked={isStale}>
+          <CategorySubtotals summary={summary} />
+        </Mask>
+      </Card>
     </>
   );
 }

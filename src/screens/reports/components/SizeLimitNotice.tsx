@@ -12,7 +12,7 @@ export function SizeLimitNotice() {
 
   return (
     <Container accessible role="alert" aria-live="polite">
-      <Icon name="information-circle" color="amber" />
+      <Icon name="information-circle" color="blue" />
       <Fill $gap="xxs">
         <Text size="label" weight="bold">
           {t('reports.tooLarge.title')}
@@ -30,5 +30,5 @@ const Container = styled.View`
   gap: ${spacing.sm}px;
   padding: ${spacing.md}px;
   border-radius: ${radius.control}px;
-  background-color: ${({ theme }) => toTint(theme.colors.amber)};
+  background-color: ${({ theme }) => toTint(theme.colors.blue)};
 `;

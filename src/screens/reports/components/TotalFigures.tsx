@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, SpreadRow } from '../../../components/layout/Flex';
 import { PaymentSplit } from '../../../components/sales/PaymentSplit';
@@ -8,7 +9,7 @@ import type { ReportSummary } from '../../../domain/reportSummary';
 import { hasPaymentSplit } from '../../../domain/totals';
 import { useFormatter } from '../../../state/contexts';
 
-export function TotalFigures({ summary }: { summary: ReportSummary }) {
+export const TotalFigures = memo(({ summary }: { summary: ReportSummary }) => {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const { totals, paymentTotals } = summary;
@@ -38,4 +39,4 @@ export function TotalFigures({ summary }: { summary: ReportSummary }) {
       )}
     </>
   );
-}
+});

@@ -1,28 +1,31 @@
 import { useDeferredValue } from 'react';
-import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import styled from 'styled-components/native';
 import { Card } from '../../../components/ui/Card';
 import { ErrorState } from '../../../components/ui/ErrorState';
 import { Skeleton } from '../../../components/ui/Skeleton';
 import type { DateRange } from '../../../domain/period';
 import { useGetReportInsightsQuery } from '../../../state/reportApi';
-import { HourCard } from './HourCard';
-import { RevenueTrendCard } from './RevenueTrendCard';
-import { TopProductsCard } from './TopProductsCard';
-import { WeekdayCard } from './WeekdayCard';
+import { Mask } from '../components/Mask';
+import { InsightCards } from './InsightCards';
 
 const SKELETON_CARD_HEIGHTS = [229, 274, 229, 229];
 
 interface RangeInsightsProps {
   range: DateRange;
-  /** The charts are the slow part of the screen, so they wait for its summary. */
   isPaused: boolean;
 }
 
+/**
+ * The slow part of the screen. So that it never delays the summary, its query waits for it, and
+ * the previous charts stay mounted under a mask until a deferred render replaces them.
+ */
 export function RangeInsights({ range, isPaused }: RangeInsightsProps) {
-  const { t } = useTranslation();
-  const { currentData, isError, refetch } = useGetReportInsightsQuery(range, { skip: isPaused });
-  // A tap on another period interrupts the rendering of the bars.
-  const insights = useDeferredValue(currentData);
+  const { data, currentData, isError, refetch } = useGetReportInsightsQuery(range, {
+    skip: isPaused,
+  });
+  const insights = useDeferredValue(data);
+  const isLoading = insights === undefined || insights !== currentData;
 
   if (isError) {
     return (
@@ -31,33 +34,18 @@ export function RangeInsights({ range, isPaused }: RangeInsightsProps) {
       </Card>
     );
   }
-  if (!insights) {
-    return <Skeleton cardHeights={SKELETON_CARD_HEIGHTS} />;
-  }
-
-  const { trend, topProducts, weekdayTotals, hourTotals } = insights;
-  if (range.start === range.end) {
-    return (
-      <>
-        <HourCard
-          title={t('reports.insights.revenueBy.hour')}
-          measure="revenueMinor"
-          hourTotals={hourTotals}
-        />
-        <TopProductsCard products={topProducts} />
-      </>
-    );
-  }
   return (
-    <>
-      <RevenueTrendCard trend={trend} />
-      <TopProductsCard products={topProducts} />
-      <WeekdayCard weekdayTotals={weekdayTotals} />
-      <HourCard
-        title={t('reports.insights.busiestHours')}
-        measure="saleCount"
-        hourTotals={hourTotals}
-      />
-    </>
+    <View>
+      <Mask isMasked={isLoading}>{insights && <InsightCards insights={insights} />}</Mask>
+      {isLoading && (
+        <SkeletonArea style={insights && StyleSheet.absoluteFill}>
+          <Skeleton cardHeights={SKELETON_CARD_HEIGHTS} />
+        </SkeletonArea>
+      )}
+    </View>
   );
 }
+
+const SkeletonArea = styled.View`
+  overflow: hidden;
+`;
