@@ -3,20 +3,25 @@ import type { PagedDocument } from './layout/pagedDocument';
 import { paginateSections } from './layout/paginateSections';
 import { CONTENT_HEIGHT } from './layout/styles';
 import type { ReportContext } from './loadReportContext';
-import type { ReportData } from './loadReportData';
+import type { SalesSnapshot } from './loadSalesSnapshot';
 import { createKeyFigures, createPaymentSummary } from './sections/figureTiles';
 import { createFooter } from './sections/footer';
 import { createLetterhead } from './sections/letterhead';
 import { createSalesTable } from './sections/salesTable';
 import { createSummaryTables } from './sections/summaryTables';
 
-export function buildReportDocument(context: ReportContext, data: ReportData): PagedDocument {
+export function buildReportDocument(
+  context: ReportContext,
+  snapshot: SalesSnapshot,
+): PagedDocument {
   const { businessName, formatter, kind, language, request, title } = context;
   const sections = [
     createLetterhead(context),
-    createKeyFigures(context, data),
-    ...(hasPaymentSplit(data.paymentTotals) ? [createPaymentSummary(context, data)] : []),
-    ...(kind === 'full' ? [createSalesTable(context, data)] : createSummaryTables(context, data)),
+    createKeyFigures(context, snapshot),
+    ...(hasPaymentSplit(snapshot.paymentTotals) ? [createPaymentSummary(context, snapshot)] : []),
+    ...(kind === 'full'
+      ? [createSalesTable(context, snapshot)]
+      : createSummaryTables(context, snapshot)),
   ];
   const bodyHeight = CONTENT_HEIGHT - createFooter(context, 1, 1).height;
   const bodies = paginateSections(sections, bodyHeight);

@@ -2,14 +2,14 @@ import { calculateAverageSale } from '../../../domain/money';
 import { createSectionHeading } from '../layout/boxes';
 import type { Section } from '../layout/paginateSections';
 import type { ReportContext } from '../loadReportContext';
-import type { ReportData } from '../loadReportData';
+import type { SalesSnapshot } from '../loadSalesSnapshot';
 import { createTileGrid } from './tileGrid';
 
 const NO_VALUE = '—';
 
 export function createKeyFigures(
   { decimals, formatter: { formatInteger, formatMoney }, t }: ReportContext,
-  { totals, topProducts: [bestSeller] }: ReportData,
+  { totals, topProducts: [bestSeller] }: SalesSnapshot,
 ): Section {
   const averageMinor = calculateAverageSale(totals, decimals);
   const tiles = [
@@ -30,7 +30,7 @@ export function createKeyFigures(
 
 export function createPaymentSummary(
   { formatter, t }: ReportContext,
-  { paymentTotals }: ReportData,
+  { paymentTotals }: SalesSnapshot,
 ): Section {
   const tiles = paymentTotals.map(({ paymentMethod, revenueMinor }) => ({
     label: t(`common.paymentMethods.${paymentMethod ?? 'unspecified'}`),

@@ -5,7 +5,7 @@ import { calculateLineTotal } from '../../../domain/money';
 import { createRow, createText, isolateDirection } from '../layout/boxes';
 import type { Section } from '../layout/paginateSections';
 import type { ReportContext } from '../loadReportContext';
-import type { ReportData } from '../loadReportData';
+import type { SalesSnapshot } from '../loadSalesSnapshot';
 import { layOutSaleColumns, type SaleCells } from './saleColumns';
 import { createGrandTotalRow, createTotalRow } from './totalRows';
 
@@ -15,14 +15,17 @@ interface CategoryGroup {
   subtotal: string;
 }
 
-function formatCategoryGroups({ formatter, t }: ReportContext, data: ReportData): CategoryGroup[] {
+function formatCategoryGroups(
+  { formatter, t }: ReportContext,
+  snapshot: SalesSnapshot,
+): CategoryGroup[] {
   // Thousands of rows share a few dates and amounts.
   const formatDate = memoize((date: LocalDate) => formatter.formatDate(date, 'dayShortMonthYear'));
   const formatMoney = memoize(formatter.formatMoney);
   const formatInteger = memoize(formatter.formatInteger);
-  const salesByCategoryId = groupBy(data.sales, sale => sale.categoryId ?? '');
+  const salesByCategoryId = groupBy(snapshot.sales, sale => sale.categoryId ?? '');
 
-  return data.categoryTotals.map(({ categoryId, categoryName, revenueMinor }) => {
+  return snapshot.categoryTotals.map(({ categoryId, categoryName, revenueMinor }) => {
     const category = categoryName ?? t('common.uncategorized');
     return {
       sales: (salesByCategoryId[categoryId ?? ''] ?? []).map(sale => ({
@@ -39,8 +42,8 @@ function formatCategoryGroups({ formatter, t }: ReportContext, data: ReportData)
   });
 }
 
-export function createSalesTable(context: ReportContext, data: ReportData): Section {
-  const groups = formatCategoryGroups(context, data);
+export function createSalesTable(context: ReportContext, snapshot: SalesSnapshot): Section {
+  const groups = formatCategoryGroups(context, snapshot);
   const columns = layOutSaleColumns(groups.flatMap(group => group.sales)).map(
     ({ name, width, alignment }) => ({
       name,
@@ -61,6 +64,6 @@ export function createSalesTable(context: ReportContext, data: ReportData): Sect
   const headings = columns.map(column => column.heading);
   return {
     headerRows: [createRow('headerRow', headings)],
-    rows: [...rows, createGrandTotalRow(context, data)],
+    rows: [...rows, createGrandTotalRow(context, snapshot)],
   };
 }

@@ -4,7 +4,7 @@ import { countDays, resolvePeriod } from '../../../domain/period';
 import { capitalizeText } from '../../../i18n/dateFormat';
 import type { Section } from '../layout/paginateSections';
 import type { ReportContext } from '../loadReportContext';
-import type { ReportData } from '../loadReportData';
+import type { SalesSnapshot } from '../loadSalesSnapshot';
 import { type BarTableEntry, createBarTable } from './barTable';
 import { createGrandTotalRow } from './totalRows';
 
@@ -27,7 +27,7 @@ function formatMonthLabel({ formatter, request }: ReportContext, month: string):
   });
 }
 
-function listMonthEntries(context: ReportContext, { dailyTotals }: ReportData): BarTableEntry[] {
+function listMonthEntries(context: ReportContext, { dailyTotals }: SalesSnapshot): BarTableEntry[] {
   const daysByMonth = groupBy(dailyTotals, totals => totals.date.slice(0, 7));
   return Object.entries(daysByMonth).map(([month, days]) =>
     toEntry(formatMonthLabel(context, month), sumTotals(days)),
@@ -36,34 +36,34 @@ function listMonthEntries(context: ReportContext, { dailyTotals }: ReportData): 
 
 function listDayEntries(
   { formatter }: ReportContext,
-  { dailyTotals }: ReportData,
+  { dailyTotals }: SalesSnapshot,
 ): BarTableEntry[] {
   return dailyTotals.map(totals =>
     toEntry(capitalizeText(formatter.formatDate(totals.date, 'weekdayDayMonth')), totals),
   );
 }
 
-function createPeriodTable(context: ReportContext, data: ReportData): Section {
+function createPeriodTable(context: ReportContext, snapshot: SalesSnapshot): Section {
   const { request, t } = context;
   const isByDay = countDays(request) <= MAX_LISTED_DAY_COUNT;
   const table = createBarTable(context, {
     heading: t(isByDay ? 'reportDocument.byDay' : 'reportDocument.byMonth'),
     labelHeading: t(isByDay ? 'reportDocument.date' : 'reportDocument.month'),
     countHeading: t('reportDocument.saleCount'),
-    entries: isByDay ? listDayEntries(context, data) : listMonthEntries(context, data),
+    entries: isByDay ? listDayEntries(context, snapshot) : listMonthEntries(context, snapshot),
     barField: 'revenueMinor',
   });
-  return { ...table, rows: [...table.rows, createGrandTotalRow(context, data)] };
+  return { ...table, rows: [...table.rows, createGrandTotalRow(context, snapshot)] };
 }
 
-export function createSummaryTables(context: ReportContext, data: ReportData): Section[] {
+export function createSummaryTables(context: ReportContext, snapshot: SalesSnapshot): Section[] {
   const { t } = context;
   return [
     createBarTable(context, {
       heading: t('reportDocument.byCategory'),
       labelHeading: t('reportDocument.category'),
       countHeading: t('reportDocument.saleCount'),
-      entries: data.categoryTotals.map(totals =>
+      entries: snapshot.categoryTotals.map(totals =>
         toEntry(totals.categoryName ?? t('common.uncategorized'), totals),
       ),
       barField: 'revenueMinor',
@@ -72,13 +72,13 @@ export function createSummaryTables(context: ReportContext, data: ReportData): S
       heading: t('reportDocument.topProducts'),
       labelHeading: t('reportDocument.product'),
       countHeading: t('reportDocument.quantity'),
-      entries: data.topProducts.map(({ productName, quantity, revenueMinor }) => ({
+      entries: snapshot.topProducts.map(({ productName, quantity, revenueMinor }) => ({
         label: productName,
         count: quantity,
         revenueMinor,
       })),
       barField: 'count',
     }),
-    createPeriodTable(context, data),
+    createPeriodTable(context, snapshot),
   ];
 }

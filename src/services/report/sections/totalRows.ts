@@ -3,7 +3,7 @@ import type { SectionRow } from '../layout/paginateSections';
 import { type BoxStyleName, COLUMN_GAP, ROW_WIDTH, type TextStyleName } from '../layout/styles';
 import { estimateTextWidth } from '../layout/textMetrics';
 import type { ReportContext } from '../loadReportContext';
-import type { ReportData } from '../loadReportData';
+import type { SalesSnapshot } from '../loadSalesSnapshot';
 
 export function createTotalRow(
   label: string,
@@ -21,7 +21,7 @@ export function createTotalRow(
 
 export function createGrandTotalRow(
   { formatter, t }: ReportContext,
-  { totals }: ReportData,
+  { totals }: SalesSnapshot,
 ): SectionRow {
   const amount = formatter.formatMoney(totals.revenueMinor);
   return createTotalRow(t('reportDocument.grandTotal'), amount, 'grandTotalRow', 'figure');

@@ -2,7 +2,7 @@ import sumBy from 'lodash/sumBy';
 import { JANUARY_2027 } from '../../../test/support/builders';
 import { openTestDatabase } from '../../../test/support/database';
 import { calculateLineTotal } from '../../domain/money';
-import { loadReportData } from './loadReportData';
+import { loadSalesSnapshot } from './loadSalesSnapshot';
 
 /** A database in which each completed statement is followed by a change to every sale. */
 async function openChangingDatabase() {
@@ -18,23 +18,23 @@ async function openChangingDatabase() {
 }
 
 test('reads the rows of a full report from the same state as its totals', async () => {
-  const data = await loadReportData(await openChangingDatabase(), JANUARY_2027, 'full');
+  const snapshot = await loadSalesSnapshot(await openChangingDatabase(), JANUARY_2027, 'full');
 
   expect([
-    sumBy(data.sales, calculateLineTotal),
-    sumBy(data.categoryTotals, 'revenueMinor'),
-    sumBy(data.paymentTotals, 'revenueMinor'),
-    data.totals.revenueMinor,
+    sumBy(snapshot.sales, calculateLineTotal),
+    sumBy(snapshot.categoryTotals, 'revenueMinor'),
+    sumBy(snapshot.paymentTotals, 'revenueMinor'),
+    snapshot.totals.revenueMinor,
   ]).toEqual([200, 200, 200, 200]);
 });
 
 test('reads all totals of a summary from one state', async () => {
-  const data = await loadReportData(await openChangingDatabase(), JANUARY_2027, 'summary');
+  const snapshot = await loadSalesSnapshot(await openChangingDatabase(), JANUARY_2027, 'summary');
 
   expect([
-    sumBy(data.dailyTotals, 'revenueMinor'),
-    sumBy(data.categoryTotals, 'revenueMinor'),
-    sumBy(data.topProducts, 'revenueMinor'),
-    data.totals.revenueMinor,
+    sumBy(snapshot.dailyTotals, 'revenueMinor'),
+    sumBy(snapshot.categoryTotals, 'revenueMinor'),
+    sumBy(snapshot.topProducts, 'revenueMinor'),
+    snapshot.totals.revenueMinor,
   ]).toEqual([100, 100, 100, 100]);
 });
