@@ -77,6 +77,7 @@ function buildBundle(platform: string, bundlePath: string): string[] {
     '--max-workers=2',
     `--bundle-output=${bundlePath}`,
     `--sourcemap-output=${sourceMapPath}`,
+    `--assets-dest=${OUTPUT_DIRECTORY}/${platform}`,
   ]);
   const sourcePaths: string[] = readJson(sourceMapPath).sources;
   return sourcePaths.map(path => relative('.', path).replaceAll(sep, '/'));
