@@ -3,7 +3,7 @@ import type { PagedDocument } from './layout/pagedDocument';
 import { paginateSections } from './layout/paginateSections';
 import { CONTENT_HEIGHT } from './layout/styles';
 import type { ReportContext } from './loadReportContext';
-import type { SalesSnapshot } from './loadSalesSnapshot';
+import type { SalesSnapshot } from './loadReportData';
 import { createKeyFigures, createPaymentSummary } from './sections/figureTiles';
 import { createFooter } from './sections/footer';
 import { createLetterhead } from './sections/letterhead';

@@ -4,7 +4,7 @@ import { buildFileName, createExportPath } from '../files/exportFiles';
 import type { TaskControl } from '../task';
 import { buildReportDocument } from './buildReportDocument';
 import { loadReportContext, type ReportContext, type ReportServices } from './loadReportContext';
-import { loadSalesSnapshot } from './loadSalesSnapshot';
+import { loadReportData } from './loadReportData';
 import { renderPdfFile } from './renderPdfFile';
 
 function buildPdfFileName({ businessName, kind, request, t }: ReportContext): string {
@@ -20,7 +20,7 @@ export async function createReportPdf(
   control: TaskControl,
 ): Promise<SharedFile> {
   const context = await loadReportContext(services, request, kind);
-  const snapshot = await loadSalesSnapshot(services.database, request, kind);
+  const snapshot = await loadReportData(services.database, request, kind);
   await control.reportProgress(0);
   const document = buildReportDocument(context, snapshot);
 

@@ -2,7 +2,7 @@ import { calculateAverageSale } from '../../../domain/money';
 import { createSectionHeading } from '../layout/boxes';
 import type { Section } from '../layout/paginateSections';
 import type { ReportContext } from '../loadReportContext';
-import type { SalesSnapshot } from '../loadSalesSnapshot';
+import type { SalesSnapshot } from '../loadReportData';
 import { createTileGrid } from './tileGrid';
 
 const NO_VALUE = '—';

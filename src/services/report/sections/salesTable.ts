@@ -5,7 +5,7 @@ import { calculateLineTotal } from '../../../domain/money';
 import { createRow, createText, isolateDirection } from '../layout/boxes';
 import type { Section } from '../layout/paginateSections';
 import type { ReportContext } from '../loadReportContext';
-import type { SalesSnapshot } from '../loadSalesSnapshot';
+import type { SalesSnapshot } from '../loadReportData';
 import { layOutSaleColumns, type SaleCells } from './saleColumns';
 import { createGrandTotalRow, createTotalRow } from './totalRows';
 

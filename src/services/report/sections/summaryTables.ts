@@ -4,7 +4,7 @@ import { countDays, resolvePeriod } from '../../../domain/period';
 import { capitalizeText } from '../../../i18n/dateFormat';
 import type { Section } from '../layout/paginateSections';
 import type { ReportContext } from '../loadReportContext';
-import type { SalesSnapshot } from '../loadSalesSnapshot';
+import type { SalesSnapshot } from '../loadReportData';
 import { type BarTableEntry, createBarTable } from './barTable';
 import { createGrandTotalRow } from './totalRows';
 

@@ -3,7 +3,7 @@ import type { SectionRow } from '../layout/paginateSections';
 import { type BoxStyleName, COLUMN_GAP, ROW_WIDTH, type TextStyleName } from '../layout/styles';
 import { estimateTextWidth } from '../layout/textMetrics';
 import type { ReportContext } from '../loadReportContext';
-import type { SalesSnapshot } from '../loadSalesSnapshot';
+import type { SalesSnapshot } from '../loadReportData';
 
 export function createTotalRow(
   label: string,

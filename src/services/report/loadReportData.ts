@@ -12,7 +12,7 @@ import {
 
 const TOP_PRODUCT_COUNT = 10;
 
-export type SalesSnapshot = Awaited<ReturnType<typeof loadSalesSnapshot>>;
+export type SalesSnapshot = Awaited<ReturnType<typeof loadReportData>>;
 
 async function assertFullReportSize(database: Database, range: DateRange): Promise<void> {
   const { saleCount } = await getSaleTotals(database, { range });
@@ -24,7 +24,7 @@ async function assertFullReportSize(database: Database, range: DateRange): Promi
 }
 
 /** `sales` is empty for a summary, and `dailyTotals` for a full report. */
-export async function loadSalesSnapshot(database: Database, range: DateRange, kind: ReportKind) {
+export async function loadReportData(database: Database, range: DateRange, kind: ReportKind) {
   if (kind === 'full') {
     await assertFullReportSize(database, range);
   }

@@ -2,7 +2,7 @@ import sumBy from 'lodash/sumBy';
 import { JANUARY_2027 } from '../../../test/support/builders';
 import { openTestDatabase } from '../../../test/support/database';
 import { calculateLineTotal } from '../../domain/money';
-import { loadSalesSnapshot } from './loadSalesSnapshot';
+import { loadReportData } from './loadReportData';
 
 /** A database in which each completed statement is followed by a change to every sale. */
 async function openChangingDatabase() {
@@ -18,7 +18,7 @@ async function openChangingDatabase() {
 }
 
 test('reads the rows of a full report from the same state as its totals', async () => {
-  const snapshot = await loadSalesSnapshot(await openChangingDatabase(), JANUARY_2027, 'full');
+  const snapshot = await loadReportData(await openChangingDatabase(), JANUARY_2027, 'full');
 
   expect([
     sumBy(snapshot.sales, calculateLineTotal),
@@ -29,7 +29,7 @@ test('reads the rows of a full report from the same state as its totals', async 
 });
 
 test('reads all totals of a summary from one state', async () => {
-  const snapshot = await loadSalesSnapshot(await openChangingDatabase(), JANUARY_2027, 'summary');
+  const snapshot = await loadReportData(await openChangingDatabase(), JANUARY_2027, 'summary');
 
   expect([
     sumBy(snapshot.dailyTotals, 'revenueMinor'),
