@@ -18,7 +18,7 @@ interface SaleListProps {
   /** Scrolls away with the rows. */
   header: ReactElement;
   emptyContent: ReactElement;
-  onEndReached(): void;
+  onEndReached?(): void;
 }
 
 export function SaleList({ history, header, emptyContent, onEndReached }: SaleListProps) {

@@ -31,18 +31,19 @@ export function useHistoryQueries(filter: SaleFilter) {
   }
 
   function loadNextPage() {
-    if (historyQuery.currentData && isLastPageFull(historyQuery.currentData)) {
-      setRequest({ ...request, pageCount: request.pageCount + 1 });
-    }
+    setRequest({ ...request, pageCount: request.pageCount + 1 });
   }
 
+  // During a refresh the loaded pages are outdated, so a next page would read them all again.
+  const { currentData, isFetching } = historyQuery;
+  const canLoadNextPage = currentData && !isFetching && isLastPageFull(currentData);
   const failedQueries = [historyQuery, totalsQuery].filter(query => query.isError);
 
   return {
     history: discardOtherPeriod(historyQuery.data),
     paymentTotals: discardOtherPeriod(totalsQuery.data)?.paymentTotals,
     isError: failedQueries.length > 0,
-    loadNextPage,
+    loadNextPage: canLoadNextPage ? loadNextPage : undefined,
     retryQueries: () => failedQueries.forEach(query => query.refetch()),
   };
 }
