@@ -20,6 +20,7 @@ export async function commitRestore(
   }
 
   const settings = { ...(await getSettings(database)), ...backup.settings };
+  await staging.enlargePageCache(database);
   await database.executeAtomically([
     ...(await staging.buildCurrentSalesDeletion(database)),
     { sql: 'DELETE FROM categories' },

@@ -8,6 +8,7 @@ import { selectRow } from './selectRow';
 // The staging tables exist only during a restore. No screen reads them.
 
 const MAX_PARAMETER_COUNT = 999;
+const PAGE_CACHE_KIB = 32 * 1024;
 /** Android keeps a statement's rollback journal in memory, so no statement changes more rows. */
 const MAX_ROWS_PER_STATEMENT = 20_000;
 
@@ -85,6 +86,11 @@ export function countMatchingSales(
           FROM staged_sales CROSS JOIN sales ON sales.id = staged_sales.id
           WHERE sales.deleted_at IS NULL`,
   });
+}
+
+/** Replacing the sales visits the id index in random order, which thrashes the default cache. */
+export async function enlargePageCache(database: Database): Promise<void> {
+  await database.execute({ sql: `PRAGMA cache_size = -${PAGE_CACHE_KIB}` });
 }
 
 /** Builds the statements that empty the sales table, from its last row to its first. */
