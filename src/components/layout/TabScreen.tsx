@@ -21,7 +21,12 @@ export function ScrollingTabScreen({ children }: PropsWithChildren) {
 
   return (
     <TabScreen>
-      <ScrollView ref={scrollViewRef} contentContainerStyle={styles.scrollContent}>
+      <ScrollView
+        ref={scrollViewRef}
+        contentContainerStyle={styles.scrollContent}
+        // Otherwise it captures the first tap in a child sheet or dialog to close the keyboard.
+        keyboardShouldPersistTaps="handled"
+      >
         <Content>{children}</Content>
       </ScrollView>
     </TabScreen>
