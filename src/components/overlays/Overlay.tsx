@@ -8,7 +8,7 @@ import { selectColor } from '../../theme/themes';
 interface OverlayProps {
   placement: 'flex-end' | 'center';
   entranceProgress: SharedValue<number>;
-  /** Called for Android's back button. */
+  /** Called for Android's back button and VoiceOver's escape gesture. */
   onRequestClose(): void;
   onScrimPress?(): void;
 }
@@ -36,7 +36,13 @@ export function Overlay({
       onRequestClose={() => onRequestClose()}
     >
       <Scrim style={[StyleSheet.absoluteFill, scrimStyle]} />
-      <KeyboardArea behavior="padding" $placement={placement} $topInset={insets.top}>
+      <KeyboardArea
+        behavior="padding"
+        $placement={placement}
+        $topInset={insets.top}
+        accessibilityViewIsModal
+        onAccessibilityEscape={() => onRequestClose()}
+      >
         <Pressable aria-hidden style={StyleSheet.absoluteFill} onPress={() => onScrimPress?.()} />
         {children}
       </KeyboardArea>
