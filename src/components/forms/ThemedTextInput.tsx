@@ -1,5 +1,5 @@
 import type { Ref } from 'react';
-import type { TextInput, TextInputProps } from 'react-native';
+import { Platform, type TextInput, type TextInputProps } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import { sizes } from '../../theme/metrics';
 import { selectColor } from '../../theme/themes';
@@ -20,6 +20,8 @@ export function ThemedTextInput({ isBold = false, ...inputProps }: ThemedTextInp
       keyboardAppearance={theme.name}
       placeholderTextColor={theme.colors.textSecondary}
       cursorColor={theme.colors.accent}
+      // iOS ignores `cursorColor`. Android would draw `selectionColor` opaque behind the text.
+      selectionColor={Platform.OS === 'ios' ? theme.colors.accent : undefined}
       maxFontSizeMultiplier={textSizes.heading.maxScale}
       {...inputProps}
     />
