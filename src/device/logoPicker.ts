@@ -1,4 +1,3 @@
-import { Platform } from 'react-native';
 import ImageCropPicker from 'react-native-image-crop-picker';
 import { launchImageLibrary } from 'react-native-image-picker';
 import type { CropperLabels, LogoPicker } from '../services/appServices';
@@ -7,11 +6,11 @@ import { darkColors } from '../theme/colors';
 import { fileStorage } from './fileStorage';
 import { toPath } from './fileUri';
 import { resolveNullOnCancellation } from './resolveNullOnCancellation';
+import { waitForDismissal } from './waitForDismissal';
 
 const LOGO_SIZE_PX = 512;
 /** Bounds the cropper's memory use, because it decodes the whole photo. */
 const MAX_PHOTO_SIZE_PX = 2048;
-const PICKER_DISMISSAL_MS = 700;
 
 /** The cropper's own controls are dark in both themes. */
 const CROPPER_APPEARANCE = {
@@ -35,13 +34,6 @@ async function pickPhoto(): Promise<string | null> {
     throw new Error(`launchImageLibrary failed with errorCode ${errorCode}: ${errorMessage}`);
   }
   return assets?.[0]?.uri ?? null;
-}
-
-/** The iOS picker resolves during its closing animation, when no other controller can appear. */
-async function waitForPickerDismissal(): Promise<void> {
-  if (Platform.OS === 'ios') {
-    await new Promise<void>(resolve => setTimeout(resolve, PICKER_DISMISSAL_MS));
-  }
 }
 
 async function cropPhoto(photoUri: string, labels: CropperLabels): Promise<string | null> {
@@ -79,7 +71,7 @@ export const logoPicker: LogoPicker = {
       return null;
     }
     try {
-      await waitForPickerDismissal();
+      await waitForDismissal();
       return await cropPhoto(photoUri, labels);
     } finally {
       await fileStorage.deletePath(toPath(photoUri));

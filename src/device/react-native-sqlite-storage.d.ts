@@ -1,6 +1,6 @@
 // The part of the callback API that the app uses. The package ships no types.
 declare module 'react-native-sqlite-storage' {
-  type Parameters = readonly (string | number | null)[];
+  type SqlParameters = readonly (string | number | null)[];
 
   /** A failed statement reports a plain object, not an `Error`. */
   export interface SqliteFailure {
@@ -10,7 +10,7 @@ declare module 'react-native-sqlite-storage' {
   export interface Transaction {
     executeSql(
       sql: string,
-      parameters: Parameters,
+      parameters: SqlParameters,
       onSuccess: () => void,
       onFailure: (failure: SqliteFailure) => void,
     ): void;
@@ -19,7 +19,7 @@ declare module 'react-native-sqlite-storage' {
   export interface Connection {
     executeSql<Row>(
       sql: string,
-      parameters: Parameters,
+      parameters: SqlParameters,
       onSuccess: (result: { rows: { raw(): Row[] } }) => void,
       onFailure: (failure: SqliteFailure) => void,
     ): void;

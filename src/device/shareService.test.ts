@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import '../../test/native/modules/androidPlatform';
 import { nativeShare } from '../../test/native/modules/mockModules';
 import { shareService } from './shareService';
@@ -5,6 +6,7 @@ import { shareService } from './shareService';
 const REPORT = { path: '/cache/report.pdf', mimeType: 'application/pdf', title: 'January sales' };
 
 beforeEach(() => {
+  jest.replaceProperty(Platform, 'OS', 'android');
   nativeShare.open.mockResolvedValue({ success: true });
 });
 
@@ -41,4 +43,17 @@ test('rejects when the share sheet fails', async () => {
   nativeShare.open.mockRejectedValue(new Error('not_available'));
 
   await expect(shareService.shareFile(REPORT)).rejects.toThrow('not_available');
+});
+
+test.each([
+  [699, 0],
+  [700, 1],
+])('on iOS, %i ms after the sheet closes, has resolved %i times', async (elapsedMs, expected) => {
+  jest.replaceProperty(Platform, 'OS', 'ios');
+  const onResolve = jest.fn();
+  shareService.shareFile(REPORT).then(onResolve);
+
+  await jest.advanceTimersByTimeAsync(elapsedMs);
+
+  expect(onResolve).toHaveBeenCalledTimes(expected);
 });

@@ -1,6 +1,7 @@
 import Share from 'react-native-share';
 import type { ShareService } from '../services/appServices';
 import { toFileUri } from './fileUri';
+import { waitForDismissal } from './waitForDismissal';
 
 export const shareService: ShareService = {
   async shareFile({ path, mimeType, title }) {
@@ -11,7 +12,7 @@ export const shareService: ShareService = {
       title,
       subject: title,
       failOnCancel: false,
-    });
+    }).finally(waitForDismissal);
     return success ? 'shared' : 'dismissed';
   },
 };
