@@ -1,11 +1,10 @@
 import { render, screen } from '@testing-library/react-native';
 import { AppRegistry } from 'react-native';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import './modules/fileSystemModule';
 import { nativeLocalize, nativeNotifee } from './modules/mockModules';
 import { installSqliteModule } from './modules/sqliteModule';
+import { ZeroInsetsProvider } from './ZeroInsetsProvider';
 
-const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
 const STARTUP_TIMEOUT_MS = 60_000;
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -28,9 +27,9 @@ test('index.js starts the app on the adapters of a French phone', async () => {
   nativeNotifee.getNotificationSettings.mockResolvedValue({ authorizationStatus: 0 });
 
   render(
-    <SafeAreaInsetsContext value={NO_INSETS}>
+    <ZeroInsetsProvider>
       <Root />
-    </SafeAreaInsetsContext>,
+    </ZeroInsetsProvider>,
   );
 
   expect(

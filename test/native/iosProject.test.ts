@@ -121,13 +121,16 @@ describe('Info.plist', () => {
 });
 
 describe('asset catalog', () => {
-  test.each(['AppIcon.appiconset', 'LaunchIcon.imageset'])('lists the files of %s', setName => {
-    const { images } = JSON.parse(readText(`${ASSET_DIRECTORY}/${setName}/Contents.json`));
+  test.each(['AppIcon.appiconset', 'LaunchIcon.imageset'])(
+    'lists the files of %s',
+    directoryName => {
+      const { images } = JSON.parse(readText(`${ASSET_DIRECTORY}/${directoryName}/Contents.json`));
 
-    const fileNames = readdirSync(resolveProjectPath(`${ASSET_DIRECTORY}/${setName}`));
+      const fileNames = readdirSync(resolveProjectPath(`${ASSET_DIRECTORY}/${directoryName}`));
 
-    expect(fileNames).toEqual(expect.arrayContaining(images.map(image => image.filename)));
-  });
+      expect(fileNames).toEqual(expect.arrayContaining(images.map(image => image.filename)));
+    },
+  );
 
   test('has an opaque 1024 px app icon', async () => {
     const iconPath = resolveProjectPath(`${ASSET_DIRECTORY}/AppIcon.appiconset/AppIcon.png`);

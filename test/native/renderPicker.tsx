@@ -1,17 +1,15 @@
 import { render } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
 import { i18nInstances } from '../../src/i18n/instances';
 import { themes } from '../../src/theme/themes';
-
-const NO_INSETS = { top: 0, right: 0, bottom: 0, left: 0 };
+import { ZeroInsetsProvider } from './ZeroInsetsProvider';
 
 function FrenchDarkProviders({ children }) {
   return (
     <I18nextProvider i18n={i18nInstances.fr}>
       <ThemeProvider theme={themes.dark}>
-        <SafeAreaInsetsContext value={NO_INSETS}>{children}</SafeAreaInsetsContext>
+        <ZeroInsetsProvider>{children}</ZeroInsetsProvider>
       </ThemeProvider>
     </I18nextProvider>
   );
