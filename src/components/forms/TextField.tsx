@@ -29,6 +29,7 @@ export function TextField({
   isInvalid = false,
   leading,
   trailing,
+  selectTextOnFocus,
   onFocus,
   onBlur,
   ...inputProps
@@ -44,6 +45,8 @@ export function TextField({
         <ThemedTextInput
           aria-label={label}
           {...inputProps}
+          // Android would select all again at the next layout, and the next key would replace it.
+          selectTextOnFocus={selectTextOnFocus && !isFocused}
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);
