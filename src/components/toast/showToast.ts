@@ -64,8 +64,8 @@ export function showSuccessToast(message: string): void {
   showToast({ ...SUCCESS_APPEARANCE, message, timeoutMs: SUCCESS_TIMEOUT_MS });
 }
 
-export function showErrorToast(message: string): void {
-  showToast({ ...ERROR_APPEARANCE, message, timeoutMs: ERROR_TIMEOUT_MS });
+export function showErrorToast(message: string, position = ERROR_APPEARANCE.position): void {
+  showToast({ ...ERROR_APPEARANCE, message, position, timeoutMs: ERROR_TIMEOUT_MS });
 }
 
 /** Resolves when the toast leaves the screen. */
