@@ -1,17 +1,11 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { Fill, Row } from '../layout/Flex';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { useAnnouncement } from '../ui/useAnnouncement';
 
 /** Renders nothing without a message. */
 export function InlineError({ message }: { message: string | undefined }) {
-  // iOS has no live regions.
-  useEffect(() => {
-    if (message !== undefined) {
-      AccessibilityInfo.announceForAccessibility(message);
-    }
-  }, [message]);
+  useAnnouncement(message);
 
   if (message === undefined) {
     return null;
