@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { logError } from '../services/logError';
 import { createTaskControl, TaskCancelledError, type TaskControl } from '../services/task';
 
@@ -11,6 +11,9 @@ export type TaskOutcome<Result> =
 export function useTask() {
   const [progress, setProgress] = useState<number | null>(null);
   const controllerRef = useRef<AbortController | null>(null);
+
+  // A task that outlived its screen would open its result above an unrelated one.
+  useEffect(() => () => controllerRef.current?.abort(), []);
 
   async function runTask<Result>(
     operation: (control: TaskControl) => Promise<Result>,

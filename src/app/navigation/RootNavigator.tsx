@@ -56,7 +56,12 @@ export function RootNavigator() {
         <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="Categories" component={CategoriesScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
-        <Stack.Screen name="Restore" component={RestoreScreen} />
+        {/* A running restore can block the back button, but not the iOS back swipe. */}
+        <Stack.Screen
+          name="Restore"
+          component={RestoreScreen}
+          options={{ gestureEnabled: false }}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

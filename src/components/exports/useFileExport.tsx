@@ -6,7 +6,7 @@ import { showErrorToast } from '../toast/showToast';
 import type { IconName } from '../ui/Icon';
 
 /** A shorter export shows only its button's spinner. */
-const PROGRESS_DIALOG_DELAY_MS = 600;
+export const PROGRESS_DIALOG_DELAY_MS = 600;
 
 export interface FileExport<File> {
   icon: IconName;
