@@ -28,3 +28,14 @@ export const profileDetailsSchema = z.object({
   ),
   contactLine: profileFieldSchema,
 });
+
+/** Empty when the profile has neither name. */
+export function getBusinessName({ company, ownerName }: ProfileDetails): string {
+  return company || ownerName;
+}
+
+/** The lines below the business name in a report's header. */
+export function listContactLines(profile: ProfileDetails): string[] {
+  const lines = [profile.ownerName, profile.email, profile.contactLine];
+  return lines.filter(line => line !== '' && line !== getBusinessName(profile));
+}

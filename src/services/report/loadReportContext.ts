@@ -1,4 +1,5 @@
 import { getDatePart } from '../../domain/localDate';
+import { getBusinessName } from '../../domain/profile';
 import type { ReportKind, ReportRequest } from '../../domain/report';
 import { createFormatter } from '../../i18n/formatter';
 import { i18nInstances } from '../../i18n/instances';
@@ -29,7 +30,7 @@ export async function loadReportContext(
     title: t(`reportDocument.titles.${kind}.${request.rangeType}`),
     generationDate: getDatePart(clock.getNow()),
     profile,
-    businessName: profile.company || profile.ownerName,
+    businessName: getBusinessName(profile),
     logoBase64: await readLogo(fileStorage, profile.logoPath),
     language: settings.language,
     decimals: settings.decimals,

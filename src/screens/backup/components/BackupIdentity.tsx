@@ -5,6 +5,7 @@ import { IconCircle } from '../../../components/ui/IconCircle';
 import { LogoImage } from '../../../components/ui/LogoImage';
 import { Text } from '../../../components/ui/Text';
 import type { BackupHeader } from '../../../domain/backup';
+import { getBusinessName } from '../../../domain/profile';
 import { useDateTimeFormat } from '../hooks/useDateTimeFormat';
 
 const LOGO_SIZE = 48;
@@ -25,7 +26,7 @@ export function BackupIdentity({ backup }: { backup: BackupHeader }) {
         )}
         <Fill>
           <Text weight="bold" numberOfLines={1}>
-            {profile.company || profile.ownerName || t('common.appName')}
+            {getBusinessName(profile) || t('common.appName')}
           </Text>
           <Text size="caption" color="textSecondary">
             {t('backup.review.madeOn', { dateTime: formatDateTime(createdAt) })}

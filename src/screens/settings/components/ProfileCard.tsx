@@ -5,6 +5,7 @@ import { Fill } from '../../../components/layout/Flex';
 import { PressableCard } from '../../../components/ui/Card';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
+import { getBusinessName } from '../../../domain/profile';
 import { useGetProfileQuery } from '../../../state/profileApi';
 import { spacing } from '../../../theme/metrics';
 import { ProfileLogo } from './ProfileLogo';
@@ -14,7 +15,7 @@ export function ProfileCard() {
   const navigation = useNavigation();
   const { data: profile } = useGetProfileQuery();
 
-  const profileName = profile?.company || profile?.ownerName;
+  const profileName = profile && getBusinessName(profile);
   const title = profileName || t('settings.profile.emptyCardTitle');
   const subtitle = t(`settings.profile.${profileName ? 'cardSubtitle' : 'emptyCardSubtitle'}`);
 

@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues';
 import { type Control, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import styled, { ThemeProvider } from 'styled-components/native';
@@ -5,6 +6,7 @@ import { Fill, Row } from '../../../components/layout/Flex';
 import { Card } from '../../../components/ui/Card';
 import { LogoImage } from '../../../components/ui/LogoImage';
 import { Text } from '../../../components/ui/Text';
+import { getBusinessName, listContactLines } from '../../../domain/profile';
 import { normalizeName } from '../../../domain/text';
 import type { ProfileDraft } from '../../../services/saveProfile';
 import type { ColorName } from '../../../theme/colors';
@@ -25,10 +27,9 @@ export function ReportHeaderPreview({ control }: { control: Control<ProfileDraft
     email = '',
     contactLine = '',
   } = useWatch({ control });
-  const title = normalizeName(company) || normalizeName(ownerName);
-  const detailLines = [ownerName, email, contactLine]
-    .map(normalizeName)
-    .filter(line => line !== '' && line !== title);
+  const profile = mapValues({ company, ownerName, email, contactLine }, normalizeName);
+  const title = getBusinessName(profile);
+  const detailLines = listContactLines(profile);
   const isEmpty = !logoBase64 && title === '' && detailLines.length === 0;
 
   return (

@@ -1,3 +1,4 @@
+import { listContactLines } from '../../../domain/profile';
 import { toLogoDataUri } from '../../files/logoFiles';
 import { type Box, createRow, createStack, createText, type TextAlignment } from '../layout/boxes';
 import type { Section } from '../layout/paginateSections';
@@ -17,13 +18,10 @@ function createLogo(logoBase64: string): Box {
 
 function createBusinessDetails({ businessName, profile }: ReportContext, width: number): Box {
   const isNameLong = estimateLineCount(businessName, 'businessName', width) > 2;
-  const contactLines = [profile.ownerName, profile.email, profile.contactLine].filter(
-    line => line !== '' && line !== businessName,
-  );
 
   return createStack('plain', [
     createText(businessName, isNameLong ? 'heading' : 'businessName', width),
-    ...contactLines.map(line => createText(line, 'secondary', width)),
+    ...listContactLines(profile).map(line => createText(line, 'secondary', width)),
   ]);
 }
 
