@@ -1,13 +1,12 @@
 import type { DateRange } from '../../domain/period';
-import { formatDateRange } from '../../i18n/dateFormat';
+import { getBusinessName } from '../../domain/profile';
 import { i18nInstances } from '../../i18n/instances';
 import type { AppServices, SharedFile } from '../appServices';
 import { getProfile } from '../database/profileRepository';
 import { forEachSalePage } from '../database/saleExportRepository';
 import { getSettings } from '../database/settingsRepository';
 import { getSaleTotals } from '../database/totalsRepository';
-import { buildFileName, createExportPath } from '../files/exportFiles';
-import { logError } from '../logError';
+import { buildRangeFileName, buildRangeTitle, writeExportFile } from '../files/exportFiles';
 import type { TaskControl } from '../task';
 import { createCsvFormat } from './csvFormat';
 
@@ -23,27 +22,22 @@ export async function createSalesCsv(
     getSaleTotals(database, { range }),
   ]);
   const format = createCsvFormat(settings);
-  const businessName = profile.company || profile.ownerName;
-  const subject = i18nInstances[settings.language].t('reports.csv.subject');
-  const dates = range.start === range.end ? [range.start] : [range.start, range.end];
-  const path = await createExportPath(
-    fileStorage,
-    buildFileName([businessName, subject, ...dates], 'csv'),
-  );
+  const { t } = i18nInstances[settings.language];
+  const nameParts = [getBusinessName(profile), t('reports.csv.subject')];
+  const fileName = buildRangeFileName(nameParts, range, 'csv');
 
-  try {
+  const path = await writeExportFile(fileStorage, fileName, async outputPath => {
     let writtenCount = 0;
-    await fileStorage.appendText(path, format.header);
+    await fileStorage.appendText(outputPath, format.header);
     await forEachSalePage(database, range, async sales => {
-      await fileStorage.appendText(path, format.formatSales(sales));
+      await fileStorage.appendText(outputPath, format.formatSales(sales));
       writtenCount += sales.length;
       await control.reportProgress(Math.min(1, writtenCount / saleCount));
     });
-  } catch (error) {
-    await fileStorage.deletePath(path).catch(logError);
-    throw error;
-  }
-
-  const titleParts = [businessName, subject, formatDateRange(range, settings.language)];
-  return { path, mimeType: 'text/csv', title: titleParts.filter(Boolean).join(' · ') };
+  });
+  return {
+    path,
+    mimeType: 'text/csv',
+    title: buildRangeTitle(nameParts, range, settings.language),
+  };
 }

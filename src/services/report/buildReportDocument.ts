@@ -1,4 +1,5 @@
 import { hasPaymentSplit } from '../../domain/totals';
+import { buildRangeTitle } from '../files/exportFiles';
 import type { PagedDocument } from './layout/pagedDocument';
 import { paginateSections } from './layout/paginateSections';
 import { CONTENT_HEIGHT } from './layout/styles';
@@ -14,7 +15,7 @@ export function buildReportDocument(
   context: ReportContext,
   snapshot: SalesSnapshot,
 ): PagedDocument {
-  const { businessName, formatter, kind, language, request, title } = context;
+  const { businessName, kind, language, request, title } = context;
   const sections = [
     createLetterhead(context),
     createKeyFigures(context, snapshot),
@@ -27,7 +28,7 @@ export function buildReportDocument(
   const bodies = paginateSections(sections, bodyHeight);
 
   return {
-    title: [businessName, title, formatter.formatDateRange(request)].filter(Boolean).join(' · '),
+    title: buildRangeTitle([businessName, title], request, language),
     language,
     pages: bodies.map((body, pageIndex) => ({
       body,

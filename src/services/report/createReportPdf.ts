@@ -1,16 +1,11 @@
 import type { ReportKind, ReportRequest } from '../../domain/report';
 import type { SharedFile } from '../appServices';
-import { buildFileName, createExportPath } from '../files/exportFiles';
+import { buildRangeFileName, writeExportFile } from '../files/exportFiles';
 import type { TaskControl } from '../task';
 import { buildReportDocument } from './buildReportDocument';
-import { loadReportContext, type ReportContext, type ReportServices } from './loadReportContext';
+import { loadReportContext, type ReportServices } from './loadReportContext';
 import { loadReportData } from './loadReportData';
 import { renderPdfFile } from './renderPdfFile';
-
-function buildPdfFileName({ businessName, kind, request, t }: ReportContext): string {
-  const dates = request.start === request.end ? [request.start] : [request.start, request.end];
-  return buildFileName([businessName, t(`reportDocument.fileNames.${kind}`), ...dates], 'pdf');
-}
 
 /** Writes the report to the export directory. A failed or cancelled call leaves no file. */
 export async function createReportPdf(
@@ -24,13 +19,11 @@ export async function createReportPdf(
   await control.reportProgress(0);
   const document = buildReportDocument(context, snapshot);
 
-  const path = await createExportPath(services.fileStorage, buildPdfFileName(context));
-  try {
-    await renderPdfFile(services, document, path, control);
+  const nameParts = [context.businessName, context.t(`reportDocument.fileNames.${kind}`)];
+  const fileName = buildRangeFileName(nameParts, request, 'pdf');
+  const path = await writeExportFile(services.fileStorage, fileName, async outputPath => {
+    await renderPdfFile(services, document, outputPath, control);
     await control.reportProgress(1);
-  } catch (error) {
-    await services.fileStorage.deletePath(path);
-    throw error;
-  }
+  });
   return { path, mimeType: 'application/pdf', title: document.title };
 }
