@@ -32,6 +32,12 @@ async function exportRows(storedData) {
   return readCsvRows(services, await createJanuaryCsv(services));
 }
 
+test('has a title that serves as a mail subject', async () => {
+  const file = await createJanuaryCsv(await seedServices({ profile: { ownerName: 'Ana Ruiz' } }));
+
+  expect(file.title).toBe('Ana Ruiz · Sales · 1 – 31 January 2027');
+});
+
 describe('dialects', () => {
   test('writes every field in English', async () => {
     expect(await exportText({ sales: [WEDDING_CAKE] })).toBe(
@@ -62,9 +68,12 @@ describe('user text', () => {
     ['+1 shot', "'+1 shot"],
     ['-10% cake', "'-10% cake"],
     ['@home kit', "'@home kit"],
-    ['007', "'007"],
-    ['1/2', "'1/2"],
-  ])('writes the product %s as the text %s', async (productName, expectedCell) => {
+    ['1664', '1664'],
+    ['007', '\t007'],
+    ['1/2', '\t1/2'],
+    ['2E5', '\t2E5'],
+    ['3017620422003', '\t3017620422003'],
+  ])('writes the product %j as the text %j', async (productName, expectedCell) => {
     const [row] = await exportRows({ sales: [{ productName }] });
 
     expect(row.Product).toBe(expectedCell);

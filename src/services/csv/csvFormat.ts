@@ -14,8 +14,10 @@ const DELIMITERS: Record<Language, string> = { en: ',', fr: ';' };
 
 // Papa's own `escapeFormulae` pattern does not match a note that has several lines.
 const FORMULA_PATTERN = /^[=+\-@＝＋－＠]/;
-/** Text such as `007` or `1/2`, which a spreadsheet would turn into a number or a date. */
-const NUMERIC_PATTERN = /^\d[\d\s.,:/%-]*$/;
+/** Text such as `007`, `1/2` or `2E5`, which a spreadsheet would turn into a number or a date. */
+const NUMERIC_PATTERN = /^\d[\d\s.,:/%e-]*$/i;
+/** A spreadsheet displays these as typed. From 12 digits, Excel uses scientific notation. */
+const SHORT_INTEGER_PATTERN = /^[1-9]\d{0,10}$/;
 
 interface CsvColumn {
   name: keyof typeof en.reports.csv.columns;
@@ -23,8 +25,12 @@ interface CsvColumn {
   getValue(sale: CategorizedSale): string;
 }
 
+/** Excel displays an apostrophe but not a tab. An importer may trim a tab, so a formula gets none. */
 function escapeUserText(text: string): string {
-  return FORMULA_PATTERN.test(text) || NUMERIC_PATTERN.test(text) ? `'${text}` : text;
+  if (FORMULA_PATTERN.test(text)) {
+    return `'${text}`;
+  }
+  return NUMERIC_PATTERN.test(text) && !SHORT_INTEGER_PATTERN.test(text) ? `\t${text}` : text;
 }
 
 function createColumns({ language, decimals, currencySymbol }: Settings): CsvColumn[] {
