@@ -1,12 +1,7 @@
 import type { SaleTotals } from '../../domain/money';
 import { PAYMENT_METHODS } from '../../domain/paymentMethod';
 import type { SaleFilter } from '../../domain/sale';
-import type {
-  CategoryTotals,
-  DailyTotals,
-  PaymentTotals,
-  ProductTotals,
-} from '../../domain/totals';
+import type { DailyTotals, PaymentTotals, ProductTotals } from '../../domain/totals';
 import type { Database } from './database';
 import { buildSaleCondition } from './saleCondition';
 import { selectRow } from './selectRow';
@@ -29,24 +24,6 @@ export function listDailyTotals(database: Database, filter: SaleFilter): Promise
   return database.execute({
     sql: `SELECT substr(sold_at, 1, 10) AS date, ${TOTALS_COLUMNS}
           FROM sales WHERE ${condition.sql} GROUP BY date ORDER BY date`,
-    parameters: condition.parameters,
-  });
-}
-
-/** Lists the categories by descending revenue, with "Uncategorised" last. */
-export function listCategoryTotals(
-  database: Database,
-  filter: SaleFilter,
-): Promise<CategoryTotals[]> {
-  const condition = buildSaleCondition(filter);
-  return database.execute({
-    sql: `SELECT category_id AS categoryId, name AS categoryName,
-            color_index AS categoryColorIndex, revenueMinor, saleCount
-          FROM (
-            SELECT category_id, ${TOTALS_COLUMNS}
-            FROM sales INDEXED BY sales_by_time WHERE ${condition.sql} GROUP BY category_id
-          ) LEFT JOIN categories ON categories.id = category_id
-          ORDER BY category_id IS NULL, revenueMinor DESC, name_key`,
     parameters: condition.parameters,
   });
 }

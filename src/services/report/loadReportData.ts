@@ -1,14 +1,10 @@
 import type { DateRange } from '../../domain/period';
 import { MAX_FULL_REPORT_SALE_COUNT, type ReportKind } from '../../domain/report';
+import { createReportSummary } from '../../domain/reportSummary';
 import type { Database } from '../database/database';
 import { listReportSales } from '../database/reportSaleRepository';
-import {
-  getSaleTotals,
-  listCategoryTotals,
-  listDailyTotals,
-  listPaymentTotals,
-  listTopProducts,
-} from '../database/totalsRepository';
+import { listCategoryPaymentTotals } from '../database/reportTotalsRepository';
+import { getSaleTotals, listDailyTotals, listTopProducts } from '../database/totalsRepository';
 
 const TOP_PRODUCT_COUNT = 10;
 
@@ -31,14 +27,11 @@ export async function loadReportData(database: Database, range: DateRange, kind:
 
   // The database runs calls in order and these are queued in one tick, so no write can run between
   // them: the rows and all totals describe the same sales.
-  const [totals, categoryTotals, paymentTotals, topProducts, sales, dailyTotals] =
-    await Promise.all([
-      getSaleTotals(database, { range }),
-      listCategoryTotals(database, { range }),
-      listPaymentTotals(database, { range }),
-      listTopProducts(database, { range }, TOP_PRODUCT_COUNT),
-      kind === 'full' ? listReportSales(database, { range }) : [],
-      kind === 'summary' ? listDailyTotals(database, { range }) : [],
-    ]);
-  return { totals, categoryTotals, paymentTotals, topProducts, sales, dailyTotals };
+  const [categoryPaymentTotals, topProducts, sales, dailyTotals] = await Promise.all([
+    listCategoryPaymentTotals(database, range),
+    listTopProducts(database, { range }, TOP_PRODUCT_COUNT),
+    kind === 'full' ? listReportSales(database, { range }) : [],
+    kind === 'summary' ? listDailyTotals(database, { range }) : [],
+  ]);
+  return { ...createReportSummary(categoryPaymentTotals), topProducts, sales, dailyTotals };
 }
