@@ -9,8 +9,11 @@ import { lightColors as colors } from '../../../theme/colors';
 export const PAGE_WIDTH = 840;
 export const PAGE_MARGIN = 56;
 export const CONTENT_WIDTH = PAGE_WIDTH - 2 * PAGE_MARGIN;
-/** Includes the footer. The 48 px below it are spare, so rounding never adds a blank page. */
-export const CONTENT_HEIGHT = 1084;
+/**
+ * Includes the footer. A page ends at 1120 px, so it still fits a sheet that is 5% shorter than
+ * expected, such as the 1123 px of A4 in a Chromium that does not scale.
+ */
+export const CONTENT_HEIGHT = 1064;
 
 const ROW_PADDING = 12;
 export const ROW_WIDTH = CONTENT_WIDTH - 2 * ROW_PADDING;
