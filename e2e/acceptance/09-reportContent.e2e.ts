@@ -6,7 +6,7 @@ import { addSale, generateMonthlyPdf } from '../support/userActions';
 const LOGO_PATH = path.join(__dirname, '../../dev/sampleData/logo.svg');
 
 test.describe('Acceptance check 9: report content', () => {
-  test.beforeEach(async ({ app }) => {
+  test.beforeEach(async ({ app, page }) => {
     await app.launch();
     await addSale(app);
     await addSale(app, {
@@ -15,9 +15,6 @@ test.describe('Acceptance check 9: report content', () => {
       quantityText: '2',
       categoryName: 'Lunch',
     });
-  });
-
-  test('shares a PDF branded with the profile', async ({ app, page }) => {
     page.once('filechooser', fileChooser => fileChooser.setFiles(LOGO_PATH));
     await app.openTab('Settings');
     await app.pressButton(/Add your name and logo/);
@@ -25,19 +22,18 @@ test.describe('Acceptance check 9: report content', () => {
     await page.getByRole('button', { name: 'Remove logo' }).waitFor();
     await app.fillField('Company', 'Corner Café');
     await app.pressButton('Save');
-
-    const { bytes } = await generateMonthlyPdf(app);
-
-    expect(await readPdfLines(bytes)).toContain('Corner Café Monthly sales report');
-    expect(await listImageSizes(bytes, 1)).toEqual([{ width: 512, height: 512 }]);
   });
 
-  test('has two subtotals that add up to the Dashboard’s revenue', async ({ app, page }) => {
+  test('shares a branded PDF whose totals match the Dashboard', async ({ app, page }) => {
+    await app.openTab('Dashboard');
     await expect(page.getByRole('button', { name: 'January revenue, 19.50 €' })).toBeVisible();
 
     const { bytes } = await generateMonthlyPdf(app);
 
-    expect((await readPdfLines(bytes)).filter(line => line.includes('total'))).toEqual([
+    const lines = await readPdfLines(bytes);
+    expect(lines).toContain('Corner Café Monthly sales report');
+    expect(await listImageSizes(bytes, 1)).toEqual([{ width: 512, height: 512 }]);
+    expect(lines.filter(line => line.includes('total'))).toEqual([
       'Subtotal · Lunch 12.00 €',
       'Subtotal · Drinks 7.50 €',
       'Grand total 19.50 €',

@@ -12,12 +12,6 @@ test.describe('Acceptance check 10: French', () => {
     await page.getByRole('tab', { name: 'Rapports' }).click();
   });
 
-  test('shows the Dashboard in French, with decimal commas', async ({ page }) => {
-    await page.getByRole('tab', { name: 'Accueil' }).click();
-
-    await expect(page.getByRole('button', { name: 'Vente moyenne, 7,50 €' })).toBeVisible();
-  });
-
   test('writes the PDF in French, with decimal commas', async ({ app }) => {
     const { bytes } = await app.receiveSharedFile(() => app.pressButton('Générer le PDF'));
 

@@ -11,15 +11,19 @@ import { createTestDatabase } from '../../test/support/database';
 export const NOW = '2027-01-22T14:32:00';
 const A4_ASPECT_RATIO = 842 / 595;
 
-/** Imitates another platform's web view: its CSS width of an A4 page, and its system font. */
-function createPdfRenderer(page: Page, fileStorage, { paperWidth = 794, fontFamily }) {
+/** Imitates another platform's web view: its CSS size of an A4 page, and its system font. */
+function createPdfRenderer(
+  page: Page,
+  fileStorage,
+  { paperWidth = 794, aspectRatio = A4_ASPECT_RATIO, fontFamily },
+) {
   return {
     async renderPdf(html: string) {
       await page.setContent(html);
       if (fontFamily) {
         await page.addStyleTag({ content: `body { font-family: ${fontFamily}; }` });
       }
-      const bytes = await page.pdf({ width: paperWidth, height: paperWidth * A4_ASPECT_RATIO });
+      const bytes = await page.pdf({ width: paperWidth, height: paperWidth * aspectRatio });
       fileStorage.files.set('/cache/part.pdf', bytes);
       return '/cache/part.pdf';
     },

@@ -60,3 +60,25 @@ test('prints a zero total when the range has no sales', async () => {
 
   expect(page).toContain('Grand total | 0.00 €');
 });
+
+describe('200 sales of 2.50', () => {
+  let pages;
+
+  beforeAll(async () => {
+    pages = await renderReportPages({ sales: Array(200).fill({}) });
+  });
+
+  test('have one row each', () => {
+    expect(pages.join().match(/Espresso \| Uncategorised \| 1 \| 2.50 €/g)).toHaveLength(200);
+  });
+
+  test('have column headings on every page', () => {
+    expect(pages).toEqual(
+      Array(6).fill(expect.stringContaining('Date | Product | Category | Qty | Unit | Total')),
+    );
+  });
+
+  test('have one grand total', () => {
+    expect(pages.join().match(/Grand total.*?€/g)).toEqual(['Grand total | 500.00 €']);
+  });
+});
