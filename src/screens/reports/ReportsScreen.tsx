@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { ScrollingTabScreen, TabTitle } from '../../components/layout/TabScreen';
 import { useIsTabSelected } from '../../components/layout/useIsTabSelected';
 import { Card } from '../../components/ui/Card';
@@ -7,11 +8,14 @@ import { PERIOD_UNITS_BY_RANGE_TYPE, type ReportRequest } from '../../domain/rep
 import { useGetReportSummaryQuery } from '../../state/reportApi';
 import { AnchorDateControl } from './components/AnchorDateControl';
 import { CustomRangeControl } from './components/CustomRangeControl';
-import { RangeSummary } from './components/RangeSummary';
 import { RangeTypeControl } from './components/RangeTypeControl';
 import { ReportActions } from './components/ReportActions';
+import { CategoryCard, TotalCard } from './components/SummaryCards';
 import { useReportRequest } from './hooks/useReportRequest';
 import { RangeInsights } from './insights/RangeInsights';
+
+/** In a shorter window, "Generate PDF" below the categories would need scrolling. */
+const MIN_CATEGORIES_FIRST_WINDOW_HEIGHT = 780;
 
 export function ReportsScreen() {
   const { t } = useTranslation();
@@ -37,6 +41,8 @@ export function ReportsScreen() {
 }
 
 function ReportContent({ request }: { request: ReportRequest }) {
+  const { height, fontScale } = useWindowDimensions();
+  const areCategoriesFirst = height >= MIN_CATEGORIES_FIRST_WINDOW_HEIGHT * Math.max(fontScale, 1);
   const range = { start: request.start, end: request.end };
   const {
     data: summary,
@@ -46,6 +52,7 @@ function ReportContent({ request }: { request: ReportRequest }) {
   } = useGetReportSummaryQuery(range, { skip: !useIsTabSelected() });
   const isStale = currentData === undefined;
   const saleCount = summary && !isError ? summary.totals.saleCount : 0;
+  const categoryCard = !isError && <CategoryCard summary={summary} isStale={isStale} />;
 
   return (
     <>
@@ -54,9 +61,11 @@ function ReportContent({ request }: { request: ReportRequest }) {
           <ErrorState onRetry={refetch} />
         </Card>
       ) : (
-        <RangeSummary summary={summary} isStale={isStale} />
+        <TotalCard summary={summary} isStale={isStale} />
       )}
+      {areCategoriesFirst && categoryCard}
       <ReportActions request={request} saleCount={saleCount} />
+      {!areCategoriesFirst && categoryCard}
       {saleCount > 0 && <RangeInsights range={range} isPaused={isStale} />}
     </>
   );

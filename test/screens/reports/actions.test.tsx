@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { advanceTime, pressButton } from '../../support/interactions';
 import {
   delayMethod,
@@ -120,6 +121,9 @@ describe('the size limit', () => {
     await openReportsWithSaleCount(30_001);
 
     expect(screen.getByRole('alert')).toHaveTextContent(/The limit is 30,000\./);
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Too many sales for a full PDF',
+    );
   });
 
   test('leaves the summary PDF available', async () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { openTab, pressButton } from '../../support/interactions';
 import { addSale } from '../../support/saleForm';
 import { delayMethod, listLabels, openReports } from './openReports';
@@ -25,10 +26,14 @@ describe('category subtotals', () => {
     ]);
   });
 
-  test('take three rows above the actions at most', async () => {
-    await openReports({ sales: TWELVE_CATEGORIES });
+  test.each([
+    [4, 4],
+    [5, 3],
+    [12, 3],
+  ])('of %i categories take %i rows', async (categoryCount, expectedRowCount) => {
+    await openReports({ sales: TWELVE_CATEGORIES.slice(0, categoryCount) });
 
-    expect(listLabels(/^Shelf/)).toHaveLength(3);
+    expect(listLabels(/^Shelf/)).toHaveLength(expectedRowCount);
   });
 
   test('are all in a sheet', async () => {
@@ -101,4 +106,16 @@ test('Retry loads a range whose read failed', async () => {
   await pressButton('Retry');
 
   expect(listLabels(/^Total/)).toEqual(['Total, 2.50\u00a0€, 1 sale']);
+});
+
+test.each([
+  [844, 1, 'By category'],
+  [667, 1, 'Generate PDF'],
+  [844, 1.3, 'Generate PDF'],
+])('at height %i with font scale %d puts "%s" first', async (height, fontScale, expectedText) => {
+  Dimensions.set({ window: { width: 390, height, scale: 3, fontScale } });
+
+  await openReports({ sales: [{}] });
+
+  expect(screen.getAllByText(/^(By category|Generate PDF)$/)[0]).toHaveTextContent(expectedText);
 });

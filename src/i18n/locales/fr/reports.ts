@@ -18,7 +18,7 @@ export const reports: Translation<typeof en.reports> = {
   bounds: { start: 'Du', end: 'Au' },
   total: 'Total',
   byCategory: 'Par catégorie',
-  seeAllCategories: 'Voir les {{categoryCount, number}}',
+  seeAllCategories: 'Tout voir ({{categoryCount, number}})',
   empty: {
     title: 'Aucune vente sur cette période',
     message: 'Choisissez une autre date ou une période plus longue.',

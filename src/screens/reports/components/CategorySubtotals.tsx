@@ -1,7 +1,7 @@
 import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { SpreadRow } from '../../../components/layout/Flex';
+import { Column, SpreadRow } from '../../../components/layout/Flex';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { Text } from '../../../components/ui/Text';
 import { TextButton } from '../../../components/ui/TextButton';
@@ -12,12 +12,18 @@ import { sizes, spacing } from '../../../theme/metrics';
 import { RankedBar } from './RankedBar';
 
 /** Further categories are in a sheet, so that they do not push the actions off the screen. */
-const INLINE_CATEGORY_COUNT = 3;
+const MAX_INLINE_CATEGORY_COUNT = 4;
+/** One less, so that the sheet never adds a single row. */
+const TRUNCATED_CATEGORY_COUNT = 3;
 
 export const CategorySubtotals = memo(({ summary }: { summary: ReportSummary }) => {
   const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { totals, categoryTotals } = summary;
+  const isTruncated = categoryTotals.length > MAX_INLINE_CATEGORY_COUNT;
+  const inlineTotals = isTruncated
+    ? categoryTotals.slice(0, TRUNCATED_CATEGORY_COUNT)
+    : categoryTotals;
 
   function renderSubtotal(category: CategoryTotals) {
     const fraction = category.revenueMinor / totals.revenueMinor;
@@ -44,14 +50,14 @@ export const CategorySubtotals = memo(({ summary }: { summary: ReportSummary }) 
         <Text role="heading" weight="bold" numberOfLines={1}>
           {t('reports.byCategory')}
         </Text>
-        {categoryTotals.length > INLINE_CATEGORY_COUNT && (
+        {isTruncated && (
           <TextButton
             label={t('reports.seeAllCategories', { categoryCount: categoryTotals.length })}
             onPress={() => setIsSheetOpen(true)}
           />
         )}
       </Header>
-      {categoryTotals.slice(0, INLINE_CATEGORY_COUNT).map(renderSubtotal)}
+      <Column $gap="sm">{inlineTotals.map(renderSubtotal)}</Column>
       {isSheetOpen && (
         <Sheet title={t('reports.byCategory')} onClose={() => setIsSheetOpen(false)}>
           {categoryTotals.map(renderSubtotal)}

@@ -3,19 +3,22 @@ import styled from 'styled-components/native';
 import { Fill } from '../../../components/layout/Flex';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
+import { useAnnouncement } from '../../../components/ui/useAnnouncement';
 import { MAX_FULL_REPORT_SALE_COUNT } from '../../../domain/report';
 import { toTint } from '../../../theme/colors';
 import { radius, spacing } from '../../../theme/metrics';
 
 export function SizeLimitNotice() {
   const { t } = useTranslation();
+  const title = t('reports.tooLarge.title');
+  useAnnouncement(title);
 
   return (
-    <Container accessible role="alert" aria-live="polite">
+    <Container accessible role="alert">
       <Icon name="information-circle" color="blue" />
       <Fill $gap="xxs">
         <Text size="label" weight="bold">
-          {t('reports.tooLarge.title')}
+          {title}
         </Text>
         <Text size="caption">
           {t('reports.tooLarge.message', { maxSaleCount: MAX_FULL_REPORT_SALE_COUNT })}

@@ -19,7 +19,7 @@ export function useReportActions(request: ReportRequest, kind: ReportKind) {
   const shareFile = (file: SharedFile) => services.shareService.shareFile(file);
   const printFile = (file: SharedFile) => services.printService.printPdf(file.path);
 
-  function describePdf(pdfKind: ReportKind): Omit<FileExport<SharedFile>, 'deliverFile'> {
+  function buildPdfExport(pdfKind: ReportKind): Omit<FileExport<SharedFile>, 'deliverFile'> {
     return {
       icon: 'document-text',
       progressTitle: t('reports.pdfProgress'),
@@ -29,9 +29,9 @@ export function useReportActions(request: ReportRequest, kind: ReportKind) {
   }
 
   const exportsByAction: Record<ReportAction, FileExport<SharedFile>> = {
-    sharePdf: { ...describePdf(kind), deliverFile: shareFile },
-    shareSummaryPdf: { ...describePdf('summary'), deliverFile: shareFile },
-    printPdf: { ...describePdf(kind), deliverFile: printFile },
+    sharePdf: { ...buildPdfExport(kind), deliverFile: shareFile },
+    shareSummaryPdf: { ...buildPdfExport('summary'), deliverFile: shareFile },
+    printPdf: { ...buildPdfExport(kind), deliverFile: printFile },
     shareCsv: {
       icon: 'download',
       progressTitle: t('reports.csv.progress'),
