@@ -12,9 +12,13 @@ export function PreviewPage() {
 
   async function runThenRelaunch(action: () => Promise<void> | void, finalStatus: string) {
     setStatus('Working…');
-    await action();
-    frameRef.current!.contentWindow!.location.reload();
-    setStatus(finalStatus);
+    try {
+      await action();
+      frameRef.current!.contentWindow!.location.reload();
+      setStatus(finalStatus);
+    } catch (error) {
+      setStatus(String(error));
+    }
   }
 
   function loadSampleData() {

@@ -46,9 +46,10 @@ textarea:focus {
     15px/1.4 Roboto-Regular,
     sans-serif;
 }
+/* The frame has no system bars, so its height is what they leave of a 390 × 844 phone. */
 .preview-page iframe {
   width: 390px;
-  height: min(844px, 100vh - 72px);
+  height: min(771px, 100vh - 56px);
   border: solid #111;
   border-width: 20px 10px;
   border-radius: 36px;
