@@ -27,6 +27,9 @@ test('repeat sale', async ({ app, page }) => {
   await app.pressButton(t('common.addSale'));
   await app.saveScreenshot('form-frequent-products');
 
+  await app.fillField(t('saleForm.product'), 'Muffin');
+  await app.saveScreenshot('form-new-product');
+
   await app.fillField(t('saleForm.product'), 'esp');
   await app.pressButton(/^Espresso,/);
   await app.fillField(t('saleForm.quantity'), '3');

@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { listStoredSales } from '../../support/database';
-import { fillField, pressButton } from '../../support/interactions';
+import { fillField, pressButton, waitUntilIdle } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 import { addSale, openFilledSaleForm } from '../../support/saleForm';
 
@@ -49,6 +49,15 @@ test('sums amounts that floating point cannot represent', async () => {
   expect(screen.getByRole('button', { name: 'Today’s revenue, 32.54 €' })).toBeOnTheScreen();
 });
 
+test.each(['Unit price', 'Quantity'])('stops selecting all of %s once focused', async label => {
+  await renderApp();
+  await pressButton('Add sale');
+
+  fireEvent(screen.getByLabelText(label), 'focus');
+
+  expect(screen.getByLabelText(label)).toHaveProp('selectTextOnFocus', false);
+});
+
 describe('with ¥ after a sale at 2.50', () => {
   let database;
 
@@ -69,6 +78,30 @@ describe('with ¥ after a sale at 2.50', () => {
     await addSale({ amountText: '3.50' });
 
     expect(screen.getByRole('alert')).toHaveTextContent('This currency takes whole numbers only.');
+  });
+
+  test('repeats the fraction from a tile', async () => {
+    await pressButton('Sell Espresso, 2.50 ¥');
+
+    expect(screen.getByRole('button', { name: 'Today’s revenue, 5 ¥' })).toBeOnTheScreen();
+  });
+
+  test('repeats the fraction from a suggestion', async () => {
+    await pressButton('Add sale');
+    await pressButton('Espresso, 2.50 ¥');
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: 'Today’s revenue, 5 ¥' })).toBeOnTheScreen();
+  });
+
+  test('repeats the fraction from the form of a long-pressed tile', async () => {
+    fireEvent(screen.getByRole('button', { name: /^Sell Espresso/ }), 'longPress');
+    await waitUntilIdle();
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('button', { name: 'Today’s revenue, 5 ¥' })).toBeOnTheScreen();
   });
 
   test('keeps the stored fraction editable', async () => {

@@ -20,12 +20,21 @@ beforeEach(async () => {
   await pressButton(/^Espresso, 7\.50/);
 });
 
-test('changes only the edited field', async () => {
-  await fillField('Unit price', '3');
+test.each([
+  ['Product', 'Ristretto', { productName: 'Ristretto' }],
+  ['Unit price', '3', { unitAmountMinor: 300 }],
+  ['Quantity', '4', { quantity: 4 }],
+  ['Note', 'Soy milk', { note: 'Soy milk' }],
+])('changes no other field when %s is edited', async (label, text, expectedChange) => {
+  const [storedSale] = await listStoredSales(database);
+  await advanceTime(60_000);
+  await fillField(label, text);
 
   await pressButton('Save');
 
-  expect(await listStoredSales(database)).toMatchObject([{ ...SALE, unitAmountMinor: 300 }]);
+  expect(await listStoredSales(database)).toEqual([
+    { ...storedSale, ...expectedChange, updatedAt: '2027-01-22T13:33:00.000Z' },
+  ]);
 });
 
 test('confirms the update', async () => {

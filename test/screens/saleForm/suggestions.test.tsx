@@ -65,11 +65,32 @@ describe('with more products than tiles', () => {
 
   test('replaces the price of an earlier suggestion', async () => {
     await pressButton('Éclair, 3.00 €');
-    await fillField('Product', '');
 
     await pressButton('Thé glacé, 3.20 €');
 
     expect(screen.getByLabelText('Unit price')).toHaveDisplayValue('3.20');
+  });
+
+  test('searches again when the name of a selected product is changed', async () => {
+    await pressButton('Éclair, 3.00 €');
+
+    await fillField('Product', 'moc');
+
+    expect(screen.getByRole('button', { name: /€$/ })).toHaveTextContent(/^Mocha/);
+  });
+
+  test('clears the errors of the fields that a suggestion fills', async () => {
+    await pressButton('Save');
+
+    await pressButton('Éclair, 3.00 €');
+
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+  });
+
+  test('says that a name without a match is a new product', async () => {
+    await fillField('Product', 'Muffin');
+
+    expect(screen.getByText('New product. Next time, pick it here.')).toBeOnTheScreen();
   });
 });
 

@@ -4,6 +4,7 @@ export const saleForm = {
   total: 'Total',
   product: 'Product',
   productPlaceholder: 'What did you sell?',
+  newProductHint: 'New product. Next time, pick it here.',
   unitPrice: 'Unit price',
   quantity: 'Quantity',
   decreaseQuantity: 'Decrease quantity',

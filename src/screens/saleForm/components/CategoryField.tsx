@@ -49,36 +49,38 @@ export function CategoryField({ form }: { form: SaleForm }) {
   }
 
   return (
-    <Column>
-      <FieldLabel label={t('saleForm.category')} />
-      <ChipGroup>
-        {visibleOptions.map(({ name, colorIndex }) => (
-          <Chip
-            key={name}
-            label={name}
-            icon={name === selectedName ? 'checkmark' : undefined}
-            dotColor={getCategoryColor(colorIndex)}
-            isSelected={name === selectedName}
-            onPress={() => selectCategory(name === selectedName ? null : name)}
-          />
-        ))}
-        {hiddenCount > 0 && (
-          <Chip
-            icon="chevron-down"
-            label={t('saleForm.moreCategories', { hiddenCount })}
-            onPress={() => setIsExpanded(true)}
-          />
-        )}
-        {!isAdding && (
-          <Chip
-            icon="add"
-            color="accentText"
-            label={t('saleForm.newCategoryChip')}
-            accessibilityLabel={t('saleForm.newCategory')}
-            onPress={() => setIsAdding(true)}
-          />
-        )}
-      </ChipGroup>
+    <Column $gap="xs">
+      <Column>
+        <FieldLabel label={t('saleForm.category')} />
+        <ChipGroup>
+          {visibleOptions.map(({ name, colorIndex }) => (
+            <Chip
+              key={name}
+              label={name}
+              icon={name === selectedName ? 'checkmark' : undefined}
+              dotColor={getCategoryColor(colorIndex)}
+              isSelected={name === selectedName}
+              onPress={() => selectCategory(name === selectedName ? null : name)}
+            />
+          ))}
+          {hiddenCount > 0 && (
+            <Chip
+              icon="chevron-down"
+              label={t('saleForm.moreCategories', { hiddenCount })}
+              onPress={() => setIsExpanded(true)}
+            />
+          )}
+          {!isAdding && (
+            <Chip
+              icon="add"
+              color="accentText"
+              label={t('saleForm.newCategoryChip')}
+              accessibilityLabel={t('saleForm.newCategory')}
+              onPress={() => setIsAdding(true)}
+            />
+          )}
+        </ChipGroup>
+      </Column>
       {isAdding && (
         <FormTextField
           control={form.control}

@@ -1,6 +1,6 @@
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
+import { Platform, useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { ValidationMessage } from '../../../components/forms/ValidationMessage';
@@ -36,6 +36,8 @@ export function PriceFields({ form, currency }: { form: SaleForm; currency: Curr
             isBold
             isMessageShown={isStacked}
             selectTextOnFocus
+            // An iOS keypad has no return key: a hint would add a toolbar below the Save button.
+            enterKeyHint={Platform.select({ android: 'next' })}
             submitBehavior="submit"
             onSubmitEditing={() => form.setFocus('quantityText')}
             trailing={

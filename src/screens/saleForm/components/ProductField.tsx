@@ -4,21 +4,34 @@ import { useTranslation } from 'react-i18next';
 import { FormTextField } from '../../../components/forms/FormTextField';
 import { Column } from '../../../components/layout/Flex';
 import type { Product } from '../../../domain/product';
-import { useFormatter, useToday } from '../../../state/contexts';
-import { useGetProductSuggestionsQuery } from '../../../state/productApi';
+import { useProductSuggestions } from '../hooks/useProductSuggestions';
 import type { SaleEntry } from '../saleEntry';
 import type { SaleForm } from '../saleFormSchema';
 import { ProductSuggestions } from './ProductSuggestions';
 
-const USER_EDIT = { shouldDirty: true, shouldValidate: true };
-const FREQUENT_PRODUCT_ROW_COUNT = 3;
+/** About this many chips of a row are visible without scrolling. */
+const VISIBLE_CHIPS_PER_ROW = 2;
 
-export function ProductField({ form, entry }: { form: SaleForm; entry: SaleEntry }) {
+interface ProductFieldProps {
+  form: SaleForm;
+  entry: SaleEntry;
+  onSelectProduct(product: Product): void;
+}
+
+/** Independent of the typed text, so that the fields below do not move during typing. */
+function countSuggestionRows(entry: SaleEntry, productCount: number | undefined) {
+  const maxRowCount = entry.editedSale || entry.product ? 1 : 2;
+  return productCount === undefined
+    ? maxRowCount
+    : Math.min(maxRowCount, Math.ceil(productCount / VISIBLE_CHIPS_PER_ROW));
+}
+
+export function ProductField({ form, entry, onSelectProduct }: ProductFieldProps) {
   const { t } = useTranslation();
-  const { formatPlainAmount } = useFormatter();
-  const searchText = useWatch({ control: form.control, name: 'productName' });
-  const { data: suggestions } = useGetProductSuggestionsQuery({ searchText, today: useToday() });
-  const appliedProductRef = useRef(entry.product);
+  const productName = useWatch({ control: form.control, name: 'productName' });
+  const { suggestions, unfilteredSuggestions, selectedProductKey, selectProduct } =
+    useProductSuggestions(productName);
+  const rowCount = countSuggestionRows(entry, unfilteredSuggestions?.products.length);
   const isInitialFocusPendingRef = useRef(!entry.followsSavedSale);
 
   // The keyboard would cover the frequent products, so it opens only when each has a tile.
@@ -30,24 +43,6 @@ export function ProductField({ form, entry }: { form: SaleForm; entry: SaleEntry
       }
     }
   }, [form, suggestions]);
-
-  /** Fills a field that is empty or holds an earlier suggestion, never the owner's own input. */
-  function fillField(name: 'amountText' | 'categoryName', product: Product) {
-    const getValue = ({ unitAmountMinor, categoryName }: Product) =>
-      name === 'amountText' ? formatPlainAmount(unitAmountMinor) : categoryName;
-    const currentValue = form.getValues(name);
-    const appliedProduct = appliedProductRef.current;
-    if (!currentValue || (appliedProduct && currentValue === getValue(appliedProduct))) {
-      form.setValue(name, getValue(product), USER_EDIT);
-    }
-  }
-
-  function applySuggestion(product: Product) {
-    form.setValue('productName', product.productName, USER_EDIT);
-    fillField('amountText', product);
-    fillField('categoryName', product);
-    appliedProductRef.current = product;
-  }
 
   return (
     <Column $gap="xs">
@@ -61,11 +56,15 @@ export function ProductField({ form, entry }: { form: SaleForm; entry: SaleEntry
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('amountText')}
       />
-      {suggestions && suggestions.products.length > 0 && (
+      {rowCount > 0 && (
         <ProductSuggestions
-          products={suggestions.products}
-          maxRowCount={suggestions.kind === 'matches' ? 1 : FREQUENT_PRODUCT_ROW_COUNT}
-          onSelect={applySuggestion}
+          products={suggestions?.products}
+          rowCount={rowCount}
+          selectedProductKey={selectedProductKey}
+          onSelect={product => {
+            selectProduct(product);
+            onSelectProduct(product);
+          }}
         />
       )}
     </Column>

@@ -27,7 +27,7 @@ interface SaleEditorProps {
 export function SaleEditor({ entry, onAddAnother }: SaleEditorProps) {
   const { t } = useTranslation();
   const { editedSale, followsSavedSale = false } = entry;
-  const { form, currency } = useSaleForm(entry);
+  const { form, currency, applyProduct } = useSaleForm(entry);
   const { isDirty } = form.formState;
   const { discardDialog, closeWithoutAsking } = useDiscardGuard(isDirty);
   const deleteSale = useSaleDeletion();
@@ -74,7 +74,7 @@ export function SaleEditor({ entry, onAddAnother }: SaleEditorProps) {
       }
     >
       <Card>
-        <ProductField form={form} entry={entry} />
+        <ProductField form={form} entry={entry} onSelectProduct={applyProduct} />
         <PriceFields form={form} currency={currency} />
         <CategoryField form={form} />
         <PaymentMethodField form={form} />
