@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import styled from 'styled-components/native';
 import { SpreadRow } from '../../../components/layout/Flex';
 import { PaymentMethodChips } from '../../../components/sales/PaymentMethodChips';
@@ -13,11 +14,15 @@ import { QuickSaleGrid } from './QuickSaleGrid';
 import { FreeTile, NewProductTile, QuickSaleTile } from './QuickSaleTile';
 
 export function QuickSale({ tiles }: { tiles: Tiles }) {
-  const quickSale = useQuickSale();
-  return <QuickSalePanel tiles={tiles} {...quickSale} />;
+  const { panelRef, ...quickSale } = useQuickSale();
+  return (
+    <View ref={panelRef}>
+      <QuickSalePanel tiles={tiles} {...quickSale} />
+    </View>
+  );
 }
 
-interface QuickSalePanelProps extends ReturnType<typeof useQuickSale> {
+interface QuickSalePanelProps extends Omit<ReturnType<typeof useQuickSale>, 'panelRef'> {
   tiles: Tiles;
 }
 

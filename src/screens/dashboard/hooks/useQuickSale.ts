@@ -12,6 +12,7 @@ import { useSaveSaleMutation } from '../../../state/saleApi';
 import { useQuickSaleUndo } from './useQuickSaleUndo';
 import { useSerialQueue } from './useSerialQueue';
 import { useStableCallback } from './useStableCallback';
+import { useToastPosition } from './useToastPosition';
 
 /** Taps and undos run one at a time, so that each builds on what the previous one really stored. */
 export function useQuickSale() {
@@ -19,7 +20,8 @@ export function useQuickSale() {
   const { clock, haptics } = useServices();
   const [saveSale] = useSaveSaleMutation();
   const enqueueOperation = useSerialQueue();
-  const { offerUndo, getOpenSale } = useQuickSaleUndo(enqueueOperation);
+  const { panelRef, updateToastPosition, getToastPosition } = useToastPosition();
+  const { offerUndo, getOpenSale } = useQuickSaleUndo(enqueueOperation, getToastPosition);
   // The next sale's toast replaces an error toast, so the tile shows the failure too.
   const [failedProductKeys, setFailedProductKeys] = useState<readonly string[]>([]);
 
@@ -31,7 +33,8 @@ export function useQuickSale() {
     const { error } = await saveSale(sale);
     if (error) {
       setFailedProductKeys(keys => [...keys, productKey]);
-      showErrorToast(t('dashboard.quickSale.saveFailed', { productName: sale.productName }));
+      const message = t('dashboard.quickSale.saveFailed', { productName: sale.productName });
+      showErrorToast(message, getToastPosition());
       return;
     }
     haptics.triggerLightImpact();
@@ -53,8 +56,9 @@ export function useQuickSale() {
     if (failedProductKeys.includes(productKey)) {
       setFailedProductKeys(keys => keys.filter(key => key !== productKey));
     }
+    updateToastPosition();
     enqueueOperation(() => storeSale(tappedSale, productKey));
   }
 
-  return { sellProduct: useStableCallback(sellProduct), failedProductKeys };
+  return { panelRef, sellProduct: useStableCallback(sellProduct), failedProductKeys };
 }

@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ToastPosition } from 'react-native-toast-message';
 import {
   ERROR_APPEARANCE,
   hideToast,
@@ -14,7 +15,10 @@ import { useMarkSaleDeletedMutation, usePurgeSalesMutation } from '../../../stat
 import type { EnqueueOperation } from './useSerialQueue';
 
 /** Shows the Undo toast of a quick sale. The sale is "open" while that toast is visible. */
-export function useQuickSaleUndo(enqueueOperation: EnqueueOperation) {
+export function useQuickSaleUndo(
+  enqueueOperation: EnqueueOperation,
+  getToastPosition: () => ToastPosition,
+) {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const [markSaleDeleted] = useMarkSaleDeletedMutation();
@@ -39,7 +43,8 @@ export function useQuickSaleUndo(enqueueOperation: EnqueueOperation) {
       total: formatMoney(calculateLineTotal(sale)),
     });
     openSaleRef.current = sale;
-    const outcome = await showUndoToast({ ...SUCCESS_APPEARANCE, message });
+    const position = getToastPosition();
+    const outcome = await showUndoToast({ ...SUCCESS_APPEARANCE, message, position });
     if (openSaleRef.current === sale) {
       openSaleRef.current = null;
     }
@@ -50,7 +55,8 @@ export function useQuickSaleUndo(enqueueOperation: EnqueueOperation) {
 
   async function offerUndoRetry(saleId: string) {
     const message = t('common.deletion.undoFailed');
-    if ((await showUndoToast({ ...ERROR_APPEARANCE, message })) === 'undone') {
+    const position = getToastPosition();
+    if ((await showUndoToast({ ...ERROR_APPEARANCE, message, position })) === 'undone') {
       enqueueOperation(() => removeSale(saleId));
     }
   }
