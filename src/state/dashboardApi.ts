@@ -6,11 +6,20 @@ import {
 } from '../services/database/comparisonRepository';
 import { api, createQueryFn } from './api';
 
-export const { useGetDashboardQuery, useGetPartialMonthTotalsQuery } = api.injectEndpoints({
+const SECONDS_PER_DAY = 86_400;
+
+export const {
+  endpoints: dashboardEndpoints,
+  usePrefetch,
+  useGetDashboardQuery,
+  useGetPartialMonthTotalsQuery,
+} = api.injectEndpoints({
   endpoints: build => ({
     getDashboard: build.query<Dashboard, LocalDate>({
       queryFn: createQueryFn(({ database }, today) => loadDashboard(database, today)),
       providesTags: ['Sale', 'Category'],
+      // The hidden tab has no subscription.
+      keepUnusedDataFor: SECONDS_PER_DAY,
     }),
     getPartialMonthTotals: build.query<PartialMonthTotals, LocalDateTime>({
       queryFn: createQueryFn(({ database }, cutoff) => getPartialMonthTotals(database, cutoff)),
