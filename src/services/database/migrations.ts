@@ -31,10 +31,10 @@ const INITIAL_SCHEMA = [
     deleted_at TEXT
   )`,
 
-  // Covers every total of a period, so that none reads the table.
+  // Covers a period's totals by day and by product, so that none reads the table.
   `CREATE INDEX sales_by_time ON sales (
     deleted_at, sold_at, sequence_number,
-    unit_amount_minor, quantity, payment_method, product_key, search_key, category_id
+    unit_amount_minor, quantity, payment_method, product_key, search_key
   )`,
   // Sums a year's payment split without the sort of GROUP BY, which takes five times as long.
   `CREATE INDEX sales_by_payment ON sales (
@@ -87,8 +87,21 @@ const INITIAL_SCHEMA = [
     reminder_notification_id TEXT,
     reminder_permission_requested INTEGER NOT NULL CHECK (reminder_permission_requested IN (0, 1)),
     default_payment_method TEXT CHECK (default_payment_method IN ('cash', 'card', 'other')),
-    last_backup_at TEXT
+    last_backup_at TEXT,
+    uncovered_change_count INTEGER NOT NULL DEFAULT 0,
+    first_uncovered_change_at TEXT
   )`,
+
+  // An uncovered change is one that no backup holds. sold_at shows neither backdating nor an edit.
+  `CREATE TRIGGER track_inserted_sale AFTER INSERT ON sales BEGIN
+    UPDATE settings SET uncovered_change_count = uncovered_change_count + 1,
+      first_uncovered_change_at = COALESCE(first_uncovered_change_at, NEW.updated_at);
+  END`,
+  `CREATE TRIGGER track_updated_sale AFTER UPDATE OF updated_at, deleted_at ON sales BEGIN
+    UPDATE settings SET uncovered_change_count = uncovered_change_count + 1,
+      first_uncovered_change_at =
+        COALESCE(first_uncovered_change_at, NEW.deleted_at, OLD.deleted_at, NEW.updated_at);
+  END`,
 ];
 
 /** The entry at index n upgrades schema version n to n + 1. Never edit a released entry. */
