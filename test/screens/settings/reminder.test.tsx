@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { openTab, pressButton, pressControl, returnToForeground } from '../../support/interactions';
 import { launchApp, renderApp } from '../../support/renderApp';
 import { addSale } from '../../support/saleForm';
@@ -81,6 +82,15 @@ describe('before permission has been requested', () => {
     await toggleReminder();
 
     expect(screen.getByText(REFUSAL_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('announces a refusal to screen readers', async () => {
+    const announceSpy = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+    reminderScheduler.promptAnswer = 'denied';
+
+    await toggleReminder();
+
+    expect(announceSpy).toHaveBeenCalledWith(REFUSAL_MESSAGE);
   });
 
   test('reports a failure to schedule from the toggle', async () => {

@@ -5,6 +5,7 @@ import { showErrorToast } from '../../../components/toast/showToast';
 import { Button } from '../../../components/ui/Button';
 import { Icon } from '../../../components/ui/Icon';
 import { Text } from '../../../components/ui/Text';
+import { useAnnouncement } from '../../../components/ui/useAnnouncement';
 import { logError } from '../../../services/logError';
 import { useServices } from '../../../state/contexts';
 import { toTint } from '../../../theme/colors';
@@ -13,6 +14,8 @@ import { radius, spacing } from '../../../theme/metrics';
 export function RefusalNotice() {
   const { t } = useTranslation();
   const { systemSettings } = useServices();
+  const message = t('settings.reminder.refused');
+  useAnnouncement(message);
 
   async function openSystemSettings() {
     try {
@@ -28,8 +31,8 @@ export function RefusalNotice() {
       <Row $gap="sm">
         <Icon name="notifications-off-outline" color="amber" size={18} />
         <Fill>
-          <Text role="alert" aria-live="polite" size="label" color="amber">
-            {t('settings.reminder.refused')}
+          <Text role="alert" size="label" color="amber">
+            {message}
           </Text>
         </Fill>
       </Row>
