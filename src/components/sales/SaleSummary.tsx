@@ -11,9 +11,7 @@ import { TintedCircle } from '../ui/IconCircle';
 import { Text } from '../ui/Text';
 import { CategoryTag } from './CategoryTag';
 import { PAYMENT_METHOD_ICONS } from './paymentMethodIcons';
-
-/** Larger system text needs the room of the decorative initial. */
-const MAX_FONT_SCALE_WITH_INITIAL = 1.2;
+import { getSaleRowLayout } from './saleRowLayout';
 
 interface SaleSummaryProps {
   sale: CategorizedSale;
@@ -24,13 +22,14 @@ interface SaleSummaryProps {
 /** The content of a sale's row. The pressable around it takes `useSaleDescription` as its label. */
 export function SaleSummary({ sale, soldAtText }: SaleSummaryProps) {
   const { formatMoney, formatInteger } = useFormatter();
-  const { fontScale } = useWindowDimensions();
+  const priceText = `${formatInteger(sale.quantity)} × ${formatMoney(sale.unitAmountMinor)}`;
+  const { hasInitial, maxFontScale } = getSaleRowLayout(priceText, useWindowDimensions());
   const color = getCategoryColor(sale.categoryColorIndex);
   const [initial] = sale.productName.toUpperCase();
 
   return (
     <Container $gap="md">
-      {fontScale <= MAX_FONT_SCALE_WITH_INITIAL && (
+      {hasInitial && (
         <TintedCircle $color={color} $size={40}>
           <Text weight="bold" color={color} allowFontScaling={false}>
             {initial}
@@ -40,19 +39,21 @@ export function SaleSummary({ sale, soldAtText }: SaleSummaryProps) {
       <Fill $gap="xxs">
         <SpreadRow>
           <ShrinkingRow $gap="xs">
-            <Text weight="medium" numberOfLines={1}>
+            <Text weight="medium" numberOfLines={1} maxFontSizeMultiplier={maxFontScale}>
               {sale.productName}
             </Text>
             {sale.note !== null && (
               <Icon name="document-text-outline" size={14} color="textSecondary" />
             )}
           </ShrinkingRow>
-          <Text weight="bold">{formatMoney(calculateLineTotal(sale))}</Text>
+          <Text weight="bold" maxFontSizeMultiplier={maxFontScale}>
+            {formatMoney(calculateLineTotal(sale))}
+          </Text>
         </SpreadRow>
         <SpreadRow>
           <ShrinkingRow $gap="sm">
-            <Text size="caption" color="textSecondary">
-              {formatInteger(sale.quantity)} × {formatMoney(sale.unitAmountMinor)}
+            <Text size="caption" color="textSecondary" maxFontSizeMultiplier={maxFontScale}>
+              {priceText}
             </Text>
             <CategoryTag {...sale} />
           </ShrinkingRow>
@@ -64,7 +65,7 @@ export function SaleSummary({ sale, soldAtText }: SaleSummaryProps) {
                 color="textSecondary"
               />
             )}
-            <Text size="caption" color="textSecondary">
+            <Text size="caption" color="textSecondary" maxFontSizeMultiplier={maxFontScale}>
               {soldAtText}
             </Text>
           </Row>

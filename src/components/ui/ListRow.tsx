@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import type { ColorName } from '../../theme/colors';
 import { spacing } from '../../theme/metrics';
@@ -8,6 +9,8 @@ import { ScalePressable } from './ScalePressable';
 import { Text } from './Text';
 
 const ROW_HEIGHT = 50;
+/** At font scale 1. In a narrower window, a value beside the title would break its words. */
+const MIN_WIDTH_FOR_INLINE_VALUE = 300;
 
 interface ListRowProps {
   title: string;
@@ -22,7 +25,14 @@ interface ListRowProps {
 
 export function ListRow(props: ListRowProps) {
   const { title, titleColor, subtitle, value, leading, trailing, onPress } = props;
+  const { width, fontScale } = useWindowDimensions();
+  const isValueInline = width >= MIN_WIDTH_FOR_INLINE_VALUE * fontScale;
 
+  const valueText = value !== undefined && (
+    <Text size="label" color="textSecondary">
+      {value}
+    </Text>
+  );
   const content = (
     <Content>
       {leading}
@@ -35,12 +45,9 @@ export function ListRow(props: ListRowProps) {
             {subtitle}
           </Text>
         )}
+        {!isValueInline && valueText}
       </Titles>
-      {value !== undefined && (
-        <Text size="label" color="textSecondary">
-          {value}
-        </Text>
-      )}
+      {isValueInline && valueText}
       {trailing ?? (onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />)}
     </Content>
   );
