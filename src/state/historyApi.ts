@@ -19,34 +19,46 @@ interface HistoryTotals {
   paymentTotals: PaymentTotals[];
 }
 
+interface CachedHistory extends History {
+  /** How many entries of the `changedSaleIds` log the sales reflect. */
+  changeCount: number;
+}
+
 /** Builds on the cached pages, so that neither scrolling nor an edit reads them again. */
-function loadHistoryIncrementally(
+async function updateCachedHistory(
   database: Database,
   request: HistoryRequest,
   state: StoreState,
-): Promise<History> {
-  const { select } = historyApi.endpoints.getHistory;
-  const outdatedHistory = select(request)(state).data;
-  if (outdatedHistory) {
-    return refreshHistory(database, outdatedHistory);
+): Promise<CachedHistory> {
+  const history = historyApi.endpoints.getHistory.select(request)(state).data;
+  const changeCount = state.changedSaleIds.length;
+  const changedSaleIds = state.changedSaleIds.slice(history?.changeCount);
+
+  if (history?.pageCount === request.pageCount - 1 && changedSaleIds.length === 0) {
+    return { ...(await appendHistoryPage(database, history)), changeCount };
   }
-  const previousPages = select({ ...request, pageCount: request.pageCount - 1 })(state);
-  return previousPages.isSuccess
-    ? appendHistoryPage(database, previousPages.data)
-    : loadHistory(database, request);
+  if (history?.pageCount === request.pageCount && changedSaleIds.length > 0) {
+    return { ...(await refreshHistory(database, history, changedSaleIds)), changeCount };
+  }
+  // This also follows any write made while the tab is hidden, which evicts the cached pages.
+  return { ...(await loadHistory(database, request)), changeCount };
 }
 
 const historyApi = api.injectEndpoints({
   endpoints: build => ({
-    getHistory: build.query<History, HistoryRequest>({
+    getHistory: build.query<CachedHistory, HistoryRequest>({
       queryFn: (request, queryApi) =>
         createQueryFn(({ database }) =>
-          loadHistoryIncrementally(database, request, queryApi.getState() as StoreState),
+          updateCachedHistory(database, request, queryApi.getState() as StoreState),
         )(request, queryApi),
       providesTags: ['Sale', 'Category'],
+      // All pages of a filter share one cache entry.
+      serializeQueryArgs: ({ queryArgs }) => queryArgs.filter,
+      forceRefetch: ({ currentArg, previousArg }) =>
+        currentArg?.pageCount !== previousArg?.pageCount,
       // It compares by index, so a deletion would give each later sale a new identity.
       structuralSharing: false,
-      // Each page and each keystroke adds a cache entry.
+      // Each keystroke adds a cache entry.
       keepUnusedDataFor: 5,
     }),
     // A separate query, because it reads the whole period and the first page must not wait for it.

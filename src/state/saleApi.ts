@@ -8,6 +8,7 @@ import { saveSale } from '../services/database/saleRepository';
 import { api, createQueryFn } from './api';
 
 export const {
+  endpoints: saleEndpoints,
   useSaveSaleMutation,
   useMarkSaleDeletedMutation,
   useUndoSaleDeletionsMutation,

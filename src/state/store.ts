@@ -2,12 +2,14 @@ import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { useStore } from 'react-redux';
 import type { AppServices } from '../services/appServices';
 import { api } from './api';
+import { changedSaleIdsSlice } from './changedSaleIdsSlice';
 import { pendingDeletionsSlice } from './pendingDeletionsSlice';
 
 export function createAppStore(services: AppServices) {
   return configureStore({
     reducer: {
       [api.reducerPath]: api.reducer,
+      changedSaleIds: changedSaleIdsSlice.reducer,
       pendingDeletions: pendingDeletionsSlice.reducer,
     },
     middleware: getDefaultMiddleware =>

@@ -1,13 +1,7 @@
-import { addListener, isFulfilled, type UnknownAction } from '@reduxjs/toolkit';
+import { addListener } from '@reduxjs/toolkit';
 import { useEffect } from 'react';
+import { saleEndpoints } from './saleApi';
 import { useAppStore } from './store';
-
-function isSaleSaved(action: UnknownAction): boolean {
-  return (
-    isFulfilled(action) &&
-    (action.meta.arg as { endpointName?: string }).endpointName === 'saveSale'
-  );
-}
 
 /** While `isEnabled`, calls `listener` once, after the next sale that any screen saves. */
 export function useOnNextSavedSale(listener: () => void, isEnabled: boolean): void {
@@ -19,7 +13,7 @@ export function useOnNextSavedSale(listener: () => void, isEnabled: boolean): vo
     }
     const removeListener = store.dispatch(
       addListener({
-        predicate: isSaleSaved,
+        matcher: saleEndpoints.saveSale.matchFulfilled,
         effect() {
           removeListener();
           listener();

@@ -27,7 +27,7 @@ function assertAfterEachOperation(checkState) {
     const model = createReferenceModel();
     for (const operation of operations) {
       await applyOperation(model, services, operation);
-      await checkState(services, listSalesInRange(model, JANUARY_2027), model);
+      await checkState(services, listSalesInRange(model, JANUARY_2027), model, operation);
     }
   });
   return fc.assert(property, { seed: SEED, numRuns: SEQUENCE_COUNT });
@@ -59,12 +59,16 @@ test('the Dashboard totals equal the reference', () =>
 test('the History totals equal the reference', () => {
   const filter = { range: JANUARY_2027 };
   const historyByDatabase = new Map();
+  const saleOperationNames = ['addSale', 'editSale', 'deleteSale', 'undoDeletion', 'purgeSales'];
 
-  return assertAfterEachOperation(async ({ database }, sales) => {
-    // Like the screen, it refreshes the loaded rows after each change.
-    const history = historyByDatabase.has(database)
-      ? await refreshHistory(database, historyByDatabase.get(database))
-      : await loadHistory(database, { filter, pageCount: 1 });
+  return assertAfterEachOperation(async ({ database }, sales, model, operation) => {
+    // Like the screen, it refreshes the loaded rows after a sale changes, and otherwise reloads.
+    const previousHistory = historyByDatabase.get(database);
+    const saleIds = model.sales.map(sale => sale.id);
+    const history =
+      previousHistory && saleOperationNames.includes(operation.name)
+        ? await refreshHistory(database, previousHistory, saleIds)
+        : await loadHistory(database, { filter, pageCount: 1 });
     historyByDatabase.set(database, history);
 
     expect({

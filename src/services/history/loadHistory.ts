@@ -1,12 +1,14 @@
+import partition from 'lodash/partition';
 import { getDatePart } from '../../domain/localDate';
+import { containsDate } from '../../domain/period';
 import type { SaleFilter } from '../../domain/sale';
 import type { DailyTotals } from '../../domain/totals';
 import type { Database } from '../database/database';
 import {
   type HistorySale,
-  listFingerprints,
   listHistoryPage,
-  listSalesByFingerprint,
+  listHistorySalesById,
+  type SaleCursor,
 } from '../database/historyRepository';
 import { listDailyTotals } from '../database/totalsRepository';
 
@@ -17,79 +19,87 @@ export interface HistoryRequest {
   pageCount: number;
 }
 
-/** The first `pageCount` pages of the sales that match `filter`, newest first. */
 export interface History extends HistoryRequest {
+  /** The sales that match `filter`, from the newest down to `endCursor`. */
   sales: HistorySale[];
   /** For each day in `sales`, the totals of all its matching sales, loaded or not. */
   dailyTotals: DailyTotals[];
+  /** The next page starts after it. `undefined` when every matching sale is loaded. */
+  endCursor: SaleCursor | undefined;
 }
 
-export function isLastPageFull({ sales, pageCount }: History): boolean {
-  return sales.length === pageCount * PAGE_SIZE;
-}
-
-function compareNewestFirst(left: HistorySale, right: HistorySale): number {
+function compareNewestFirst(left: SaleCursor, right: SaleCursor): number {
   if (left.soldAt === right.soldAt) {
     return right.sequenceNumber - left.sequenceNumber;
   }
   return left.soldAt < right.soldAt ? 1 : -1;
 }
 
-async function listTotalsOfSaleDays(
+/** Reads the totals of the days that `affectedSales` span, and keeps those of the other days. */
+async function updateDailyTotals(
   database: Database,
-  filter: SaleFilter,
-  sales: readonly HistorySale[],
-): Promise<DailyTotals[]> {
-  const newestSale = sales[0];
-  const oldestSale = sales.at(-1);
-  if (!newestSale || !oldestSale) {
-    return [];
+  history: History,
+  affectedSales: readonly SaleCursor[],
+): Promise<History> {
+  const [start, ...laterDates] = affectedSales.map(sale => getDatePart(sale.soldAt)).sort();
+  if (!start) {
+    return history;
   }
-  const range = { start: getDatePart(oldestSale.soldAt), end: getDatePart(newestSale.soldAt) };
-  return listDailyTotals(database, { ...filter, range });
+  const range = { start, end: laterDates.at(-1) ?? start };
+  const updatedTotals = await listDailyTotals(database, { ...history.filter, range });
+  const otherTotals = history.dailyTotals.filter(({ date }) => !containsDate(range, date));
+  return { ...history, dailyTotals: [...updatedTotals, ...otherTotals] };
 }
 
 export async function loadHistory(
   database: Database,
   { filter, pageCount }: HistoryRequest,
 ): Promise<History> {
-  const sales = await listHistoryPage(database, filter, pageCount * PAGE_SIZE);
-  const dailyTotals = await listTotalsOfSaleDays(database, filter, sales);
-  return { filter, pageCount, sales, dailyTotals };
+  const limit = pageCount * PAGE_SIZE;
+  const sales = await listHistoryPage(database, filter, limit);
+  const history = { filter, pageCount, sales, dailyTotals: [], endCursor: sales[limit - 1] };
+  return updateDailyTotals(database, history, sales);
 }
 
 export async function appendHistoryPage(database: Database, history: History): Promise<History> {
-  const { filter, pageCount, sales, dailyTotals } = history;
-  const pageSales = await listHistoryPage(database, filter, PAGE_SIZE, sales.at(-1));
-  const loadedDates = new Set(dailyTotals.map(totals => totals.date));
-  const salesOfNewDays = pageSales.filter(sale => !loadedDates.has(getDatePart(sale.soldAt)));
-  const totalsOfNewDays = await listTotalsOfSaleDays(database, filter, salesOfNewDays);
-  return {
-    filter,
-    pageCount: pageCount + 1,
-    sales: [...sales, ...pageSales],
-    dailyTotals: [...totalsOfNewDays, ...dailyTotals],
+  if (!history.endCursor) {
+    return history;
+  }
+  const pageSales = await listHistoryPage(database, history.filter, PAGE_SIZE, history.endCursor);
+  const extendedHistory = {
+    ...history,
+    pageCount: history.pageCount + 1,
+    sales: [...history.sales, ...pageSales],
+    endCursor: pageSales[PAGE_SIZE - 1],
   };
+  return updateDailyTotals(database, extendedHistory, pageSales);
 }
 
 /**
- * Gives the same result as `loadHistory`, but transfers only the sales that differ from those in
- * `history`. The others keep their identity, so their rows do not render again.
+ * Reads only `changedSaleIds` again. The other sales keep their identity, so their rows do not
+ * render. A sale that moved past `endCursor` is left to its page.
  */
-export async function refreshHistory(database: Database, history: History): Promise<History> {
-  const { filter, pageCount } = history;
-  const storedFingerprints = new Set(
-    await listFingerprints(database, filter, pageCount * PAGE_SIZE),
+export async function refreshHistory(
+  database: Database,
+  history: History,
+  changedSaleIds: readonly string[],
+): Promise<History> {
+  // Each id is a parameter, and a statement takes at most 999.
+  if (changedSaleIds.length > PAGE_SIZE) {
+    return loadHistory(database, history);
+  }
+  const { filter, endCursor } = history;
+  const [outdatedSales, unchangedSales] = partition(history.sales, sale =>
+    changedSaleIds.includes(sale.id),
   );
-  const loadedFingerprints = new Set(history.sales.map(sale => sale.fingerprint));
-
-  const unchangedSales = history.sales.filter(sale => storedFingerprints.has(sale.fingerprint));
-  const changedSales = await listSalesByFingerprint(
-    database,
-    [...storedFingerprints].filter(fingerprint => !loadedFingerprints.has(fingerprint)),
+  const storedSales = await listHistorySalesById(database, filter, changedSaleIds);
+  const updatedSales = storedSales.filter(
+    sale => !endCursor || compareNewestFirst(sale, endCursor) <= 0,
   );
 
-  const sales = [...unchangedSales, ...changedSales].sort(compareNewestFirst);
-  const dailyTotals = await listTotalsOfSaleDays(database, filter, sales);
-  return { filter, pageCount, sales, dailyTotals };
+  const sales = [...unchangedSales, ...updatedSales].sort(compareNewestFirst);
+  const affectedSales = [...outdatedSales, ...updatedSales];
+  const updatedHistory = await updateDailyTotals(database, { ...history, sales }, affectedSales);
+  // The cursor's day is partly loaded, so a sale outside `sales` can change its totals.
+  return updateDailyTotals(database, updatedHistory, endCursor ? [endCursor] : []);
 }

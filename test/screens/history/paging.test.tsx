@@ -1,6 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getSaleList, listDayHeadings, renderHistory, swipeRow } from '../../support/history';
-import { advanceTime, fillField, openTab, waitUntilIdle } from '../../support/interactions';
+import {
+  advanceTime,
+  fillField,
+  openTab,
+  pressButton,
+  waitUntilIdle,
+} from '../../support/interactions';
 
 let database;
 
@@ -18,7 +24,7 @@ async function countSalesReadDuring(action: () => Promise<void>) {
   const executeSpy = jest.spyOn(database, 'execute');
   await action();
   const results = await Promise.all(executeSpy.mock.results.map(result => result.value));
-  return results.flat().filter(row => 'fingerprint' in row).length;
+  return results.flat().filter(row => 'sequenceNumber' in row).length;
 }
 
 beforeEach(async () => {
@@ -39,14 +45,28 @@ test('reads only the next page at the end of the list', async () => {
 describe('with two pages loaded', () => {
   beforeEach(scrollToEnd);
 
-  test('a deletion reads only the sale that fills the last page', async () => {
-    expect(await countSalesReadDuring(() => swipeRow('Tea'))).toBe(1);
+  test('a deletion reads no sale', async () => {
+    expect(await countSalesReadDuring(() => swipeRow('Tea'))).toBe(0);
+  });
+
+  test('an undo reads only the restored sale', async () => {
+    await swipeRow('Tea');
+
+    expect(await countSalesReadDuring(() => pressButton('Undo'))).toBe(1);
+  });
+
+  test('the last page loads after a deletion', async () => {
+    await swipeRow('Tea');
+
+    await scrollToEnd();
+
+    expect(countLoadedSales()).toBe(249);
   });
 
   test('a deletion keeps both pages', async () => {
     await swipeRow('Tea');
 
-    expect(countLoadedSales()).toBe(200);
+    expect(countLoadedSales()).toBe(199);
   });
 
   test('a visit to another tab keeps both pages', async () => {

@@ -86,7 +86,7 @@ describe('with the keyboard open', () => {
 
   afterEach(() => emitKeyboardEvent('keyboardDidHide'));
 
-  test('gives the title’s room to the results', () => {
+  test('hides the title', () => {
     expect(screen.queryByRole('heading', { name: 'History' })).not.toBeOnTheScreen();
   });
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useIsTabSelected } from '../../../components/layout/useIsTabSelected';
 import type { SaleFilter } from '../../../domain/sale';
-import { type HistoryRequest, isLastPageFull } from '../../../services/history/loadHistory';
+import type { HistoryRequest } from '../../../services/history/loadHistory';
 import { useGetHistoryQuery, useGetHistoryTotalsQuery } from '../../../state/historyApi';
 
 /**
@@ -34,9 +34,7 @@ export function useHistoryQueries(filter: SaleFilter) {
     setRequest({ ...request, pageCount: request.pageCount + 1 });
   }
 
-  // During a refresh the loaded pages are outdated, so a next page would read them all again.
-  const { currentData, isFetching } = historyQuery;
-  const canLoadNextPage = currentData && !isFetching && isLastPageFull(currentData);
+  const canLoadNextPage = historyQuery.currentData?.endCursor && !historyQuery.isFetching;
   const failedQueries = [historyQuery, totalsQuery].filter(query => query.isError);
 
   return {
