@@ -8,7 +8,8 @@ import { createSqlJsDatabase, isWriteStatement } from './sqlJsDatabase';
 // Exporting the database after each write would cost time in proportion to its size. Each write is
 // therefore appended to a journal under a numeric key, and the next launch folds it into a snapshot.
 interface Snapshot {
-  bytes: Uint8Array;
+  /** IndexedDB limits the size of any other kind of value. */
+  file: Blob;
   nextJournalKey: number;
 }
 
@@ -17,7 +18,9 @@ let nextJournalKey = 0;
 const database = createSqlJsDatabase(async () => {
   const sqlJs = await initSqlJs({ locateFile: () => wasmUrl });
   const snapshot = await get<Snapshot>('snapshot');
-  const connection = new sqlJs.Database(snapshot?.bytes);
+  const connection = new sqlJs.Database(
+    snapshot && new Uint8Array(await snapshot.file.arrayBuffer()),
+  );
   nextJournalKey = snapshot?.nextJournalKey ?? 0;
 
   const journal = (await entries<number, SqlStatement[]>()).filter(
@@ -32,7 +35,8 @@ const database = createSqlJsDatabase(async () => {
   }
 
   if (journal.length > 0) {
-    await set('snapshot', { bytes: connection.export(), nextJournalKey } satisfies Snapshot);
+    const file = new Blob([connection.export() as Uint8Array<ArrayBuffer>]);
+    await set('snapshot', { file, nextJournalKey } satisfies Snapshot);
     await delMany(journal.map(([key]) => key));
   }
   return connection;
