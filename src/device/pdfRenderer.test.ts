@@ -18,8 +18,8 @@ test('requests white A4 pages without margins in the temporary directory', async
 
   expect(nativeHtmlToPdf.convert).toHaveBeenCalledWith({
     html: '<p>Sales</p>',
-    width: 595,
-    height: 842,
+    width: 595.28,
+    height: 841.89,
     padding: 0,
     bgColor: '#FFFFFF',
   });

@@ -2,8 +2,11 @@ import { generatePDF } from 'react-native-html-to-pdf';
 import type { PdfRenderer } from '../services/appServices';
 import { fileStorage } from './fileStorage';
 
-/** A4 in points. Without the last two options, iOS adds a 10-point margin and a beige page. */
-const PAGE_OPTIONS = { width: 595, height: 842, padding: 0, bgColor: '#FFFFFF' };
+/**
+ * A4 in points; iOS is reported to add a blank page when the height is rounded up. Without the last
+ * two options, it adds a 10-point margin and a beige background.
+ */
+const PAGE_OPTIONS = { width: 595.28, height: 841.89, padding: 0, bgColor: '#FFFFFF' };
 /** iOS never settles when the page fails to load. Android rejects by itself after 30 seconds. */
 const RENDER_TIMEOUT_MS = 60_000;
 
