@@ -64,7 +64,7 @@ function ReportContent({ request }: { request: ReportRequest }) {
         <TotalCard summary={summary} isStale={isStale} />
       )}
       {areCategoriesFirst && categoryCard}
-      <ReportActions request={request} saleCount={saleCount} />
+      <ReportActions request={request} saleCount={saleCount} isStale={isStale} />
       {!areCategoriesFirst && categoryCard}
       {saleCount > 0 && <RangeInsights range={range} isPaused={isStale} />}
     </>

@@ -40,6 +40,16 @@ test('Print opens the print dialog with the full table', async () => {
   expect(printService.printPdf).toHaveBeenCalledWith(expect.stringMatching(/_Sales_2027.*\.pdf$/));
 });
 
+test('shares nothing for a tap while an empty range loads', async () => {
+  const services = await openReports(CAFE);
+  delayMethod(services.database, 'execute', 50);
+  await pressButton('Previous period');
+
+  await runAction('Generate PDF', 1_000);
+
+  expect(listSharedFileNames(services)).toEqual([]);
+});
+
 test('dismissing the share sheet is not an error', async () => {
   const { shareService } = await openReports(CAFE);
   shareService.shareFile.mockResolvedValue('dismissed');

@@ -10,9 +10,11 @@ import { SizeLimitNotice } from './SizeLimitNotice';
 interface ReportActionsProps {
   request: ReportRequest;
   saleCount: number;
+  /** True while `saleCount` is still that of the previous range. */
+  isStale: boolean;
 }
 
-export function ReportActions({ request, saleCount }: ReportActionsProps) {
+export function ReportActions({ request, saleCount, isStale }: ReportActionsProps) {
   const { t } = useTranslation();
   const isOverLimit = saleCount > MAX_FULL_REPORT_SALE_COUNT;
   const kind = isOverLimit ? 'summary' : 'full';
@@ -22,7 +24,12 @@ export function ReportActions({ request, saleCount }: ReportActionsProps) {
     return {
       isDisabled: saleCount === 0,
       isBusy: runningAction === action,
-      onPress: () => runAction(action),
+      // Disabling the buttons instead would make them flash on each change of range.
+      onPress: () => {
+        if (!isStale) {
+          runAction(action);
+        }
+      },
     };
   }
 
