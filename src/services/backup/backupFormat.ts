@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize';
 import { z } from 'zod';
 import type { BackupHeader } from '../../domain/backup';
 import {
@@ -42,10 +43,12 @@ export const SALE_FIELDS = [
 ] as const satisfies (keyof Sale)[];
 
 /** Applies a form's rule without its normalization, so that stored text is never rewritten. */
+function createVerbatimCheck(formSchema: z.ZodType, maxLength: number) {
+  return (text: string) => formSchema.safeParse(text).success && countCodePoints(text) <= maxLength;
+}
+
 function createVerbatimSchema(formSchema: z.ZodType, maxLength: number) {
-  return z
-    .string()
-    .refine(text => formSchema.safeParse(text).success && countCodePoints(text) <= maxLength);
+  return z.string().refine(createVerbatimCheck(formSchema, maxLength));
 }
 
 function areUnique(values: readonly string[]): boolean {
@@ -96,17 +99,22 @@ export const headerSchema: z.ZodType<BackupHeader> = z.object({
     .nullable(),
 });
 
-export const saleSchema = z.object({
-  id: idSchema,
-  soldAt: soldAtSchema,
-  productName: createVerbatimSchema(productNameSchema, MAX_PRODUCT_NAME_LENGTH),
-  unitAmountMinor: unitAmountSchema,
-  quantity: quantitySchema,
-  categoryId: idSchema.nullable(),
-  paymentMethod: paymentMethodSchema,
-  note: createVerbatimSchema(noteSchema, MAX_NOTE_LENGTH).min(1).nullable(),
-  createdAt: timestampSchema,
-  updatedAt: timestampSchema,
-});
+/** The schema checks each distinct product name once, so create one for each file. */
+export function createSaleSchema({ categories }: BackupHeader): z.ZodType<Sale> {
+  const isProductName = memoize(createVerbatimCheck(productNameSchema, MAX_PRODUCT_NAME_LENGTH));
+  return z.object({
+    id: idSchema,
+    soldAt: soldAtSchema,
+    productName: z.string().refine(isProductName),
+    unitAmountMinor: unitAmountSchema,
+    quantity: quantitySchema,
+    categoryId: z.literal([null, ...categories.map(category => category.id)]),
+    paymentMethod: paymentMethodSchema,
+    note: createVerbatimSchema(noteSchema, MAX_NOTE_LENGTH).min(1).nullable(),
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+    deletedAt: z.null(),
+  });
+}
 
 export const trailerSchema = z.object({ saleCount: z.number(), revenueMinor: z.number() });

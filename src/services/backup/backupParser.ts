@@ -1,3 +1,4 @@
+import type { z } from 'zod';
 import {
   addSaleToOverview,
   type BackupHeader,
@@ -6,6 +7,7 @@ import {
 } from '../../domain/backup';
 import type { Sale } from '../../domain/sale';
 import { BackupFileError } from './backupFileError';
+import { createSaleSchema } from './backupFormat';
 import { checkSignature, checkTrailer, parseHeader, parseSale } from './backupRecords';
 import { parseJsonLine } from './jsonLines';
 
@@ -16,7 +18,7 @@ type LineKind = 'signature' | 'header' | 'sale' | 'trailer' | 'malformed';
 export function createBackupParser() {
   let previousKind: LineKind | null = null;
   let header: BackupHeader | null = null;
-  let categoryIds = new Set<string>();
+  let saleSchema: z.ZodType<Sale> | null = null;
   let overview = EMPTY_OVERVIEW;
 
   /** Returns the line's sale, or `null` for any other record. */
@@ -31,12 +33,12 @@ export function createBackupParser() {
       previousKind = 'signature';
     } else if (record === undefined) {
       previousKind = 'malformed';
-    } else if (previousKind === 'signature') {
+    } else if (saleSchema === null) {
       header = parseHeader(record);
-      categoryIds = new Set(header.categories.map(category => category.id));
+      saleSchema = createSaleSchema(header);
       previousKind = 'header';
     } else if (Array.isArray(record)) {
-      const sale = parseSale(record, categoryIds);
+      const sale = parseSale(record, saleSchema);
       overview = addSaleToOverview(overview, sale);
       previousKind = 'sale';
       return sale;

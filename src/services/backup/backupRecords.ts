@@ -6,7 +6,6 @@ import { BackupFileError } from './backupFileError';
 import {
   headerSchema,
   SALE_FIELDS,
-  saleSchema,
   SIGNATURE,
   signatureSchema,
   trailerSchema,
@@ -42,16 +41,12 @@ export function parseHeader(record: unknown): BackupHeader {
   return parseRecord(headerSchema, record);
 }
 
-export function parseSale(values: readonly unknown[], categoryIds: ReadonlySet<string>): Sale {
-  const fields = Object.fromEntries(SALE_FIELDS.map((field, index) => [field, values[index]]));
-  const sale = parseRecord(saleSchema, fields);
-  if (sale.categoryId !== null && !categoryIds.has(sale.categoryId)) {
-    throw new BackupFileError(
-      'corrupt',
-      `categoryId must be in the header, received ${sale.categoryId}`,
-    );
-  }
-  return { ...sale, deletedAt: null };
+export function parseSale(values: readonly unknown[], saleSchema: z.ZodType<Sale>): Sale {
+  const fields: Record<string, unknown> = { deletedAt: null };
+  SALE_FIELDS.forEach((field, index) => {
+    fields[field] = values[index];
+  });
+  return parseRecord(saleSchema, fields);
 }
 
 export function checkTrailer(record: unknown, { saleCount, revenueMinor }: SaleTotals): void {

@@ -77,6 +77,7 @@ test.each([
   ['a missing sale', /^\[.*\n/m, ''],
   ['a repeated sale', /^\[.*\n/m, '$&$&'],
   ['a wrapped line', ',380,', ',\n380,'],
+  ['zeroed bytes inside a note', 'quoted', '\0'.repeat(6)],
   ['a changed amount', ',380,', ',390,'],
   ['a fractional quantity', ',380,2,', ',304,2.5,'],
   ['a date that does not exist', '2026-12-31T', '2026-02-30T'],

@@ -14,11 +14,18 @@ export const CATEGORIZED_SALE_COLUMNS = `
 
 export const SALES_WITH_CATEGORIES = 'sales LEFT JOIN categories ON categories.id = category_id';
 
-function toEditableColumns(sale: Sale): Record<string, SqlValue> {
+export function toProductKeys(productName: string) {
+  return { productKey: toNameKey(productName), searchKey: toSearchKey(productName) };
+}
+
+function toEditableColumns(
+  sale: Sale,
+  { productKey, searchKey } = toProductKeys(sale.productName),
+): Record<string, SqlValue> {
   return {
     product_name: sale.productName,
-    product_key: toNameKey(sale.productName),
-    search_key: toSearchKey(sale.productName),
+    product_key: productKey,
+    search_key: searchKey,
     unit_amount_minor: sale.unitAmountMinor,
     quantity: sale.quantity,
     category_id: sale.categoryId,
@@ -30,10 +37,13 @@ function toEditableColumns(sale: Sale): Record<string, SqlValue> {
 }
 
 /** Maps each column of the sales table, except sequence_number, to its value. */
-export function toSaleColumns(sale: Sale): Record<string, SqlValue> {
+export function toSaleColumns(
+  sale: Sale,
+  productKeys = toProductKeys(sale.productName),
+): Record<string, SqlValue> {
   return {
     id: sale.id,
-    ...toEditableColumns(sale),
+    ...toEditableColumns(sale, productKeys),
     created_at: sale.createdAt,
     deleted_at: sale.deletedAt,
   };

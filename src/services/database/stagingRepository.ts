@@ -1,8 +1,9 @@
 import chunk from 'lodash/chunk';
+import memoize from 'lodash/memoize';
 import range from 'lodash/range';
 import type { Sale } from '../../domain/sale';
 import type { Database, SqlStatement, SqlValue } from './database';
-import { toSaleColumns } from './saleRepository';
+import { toProductKeys, toSaleColumns } from './saleRepository';
 import { selectRow } from './selectRow';
 
 // The staging tables exist only during a restore. No screen reads them.
@@ -47,7 +48,10 @@ export async function stageSales(database: Database, sales: readonly Sale[]): Pr
     return;
   }
   const columnNames = Object.keys(toSaleColumns(firstSale));
-  const rows = sales.map(sale => Object.values(toSaleColumns(sale)));
+  const getProductKeys = memoize(toProductKeys);
+  const rows = sales.map(sale =>
+    Object.values(toSaleColumns(sale, getProductKeys(sale.productName))),
+  );
   const batches = chunk(rows, Math.floor(MAX_PARAMETER_COUNT / columnNames.length));
   await database.executeAtomically(batches.map(batch => buildStagingInsert(columnNames, batch)));
 }
@@ -70,6 +74,10 @@ export async function listUnusedLogoPaths(database: Database): Promise<string[]>
 
 async function selectNumber(database: Database, sql: string): Promise<number> {
   return (await selectRow<{ value: number }>(database, { sql })).value;
+}
+
+export function countStagedSales(database: Database): Promise<number> {
+  return selectNumber(database, 'SELECT COUNT(*) AS value FROM staged_sales');
 }
 
 export function countDistinctStagedIds(database: Database): Promise<number> {
