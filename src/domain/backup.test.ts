@@ -14,8 +14,10 @@ test.each([
   ['2027-01-02T00:00:00', false],
   ['2027-01-01T23:59:59', true],
 ])(
-  'on 31 January, a first uncovered sale at %p is overdue: %p',
-  (firstUncoveredSoldAt, expected) => {
-    expect(isBackupOverdue({ hasSales: true, firstUncoveredSoldAt }, '2027-01-31')).toBe(expected);
+  'on 31 January, a first uncovered change at %p is overdue: %p',
+  (firstUncoveredChangeAt, expected) => {
+    expect(isBackupOverdue({ hasSales: true, firstUncoveredChangeAt }, '2027-01-31')).toBe(
+      expected,
+    );
   },
 );

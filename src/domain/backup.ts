@@ -43,10 +43,17 @@ export interface StagedRestore {
   editedSaleCount: number;
 }
 
+/** The state of the database when a backup was written. */
+export interface BackupCheckpoint {
+  createdAt: LocalDateTime;
+  /** The number of changes to sales between the previous backup and this one. */
+  changeCount: number;
+}
+
 export interface BackupCoverage {
   hasSales: boolean;
-  /** The time of the first sale after the last backup, or `null` when there is none. */
-  firstUncoveredSoldAt: LocalDateTime | null;
+  /** When a sale was first logged, edited or deleted after the last backup, if one was. */
+  firstUncoveredChangeAt: LocalDateTime | null;
 }
 
 export const EMPTY_OVERVIEW: SalesOverview = { ...ZERO_TOTALS, dateRange: null };
@@ -67,11 +74,11 @@ export function countDaysSince(dateTime: LocalDateTime, today: LocalDate): numbe
 }
 
 export function isBackupOverdue(
-  { firstUncoveredSoldAt }: BackupCoverage,
+  { firstUncoveredChangeAt }: BackupCoverage,
   today: LocalDate,
 ): boolean {
   return (
-    firstUncoveredSoldAt !== null &&
-    countDaysSince(firstUncoveredSoldAt, today) >= OVERDUE_DAY_COUNT
+    firstUncoveredChangeAt !== null &&
+    countDaysSince(firstUncoveredChangeAt, today) >= OVERDUE_DAY_COUNT
   );
 }

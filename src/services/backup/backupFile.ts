@@ -1,8 +1,10 @@
-import { getDatePart, getTimePart, type LocalDateTime } from '../../domain/localDate';
+import type { BackupCheckpoint } from '../../domain/backup';
+import { getDatePart, getTimePart } from '../../domain/localDate';
 import { i18nInstances } from '../../i18n/instances';
 import type { AppServices, SharedFile, ShareOutcome } from '../appServices';
+import { recordBackup } from '../database/backupRepository';
 import { getProfile } from '../database/profileRepository';
-import { getSettings, updateSettings } from '../database/settingsRepository';
+import { getSettings } from '../database/settingsRepository';
 import { buildFileName, createExportPath } from '../files/exportFiles';
 import type { TaskControl } from '../task';
 import { type BackupServices, writeBackup } from './writeBackup';
@@ -11,7 +13,7 @@ import { type BackupServices, writeBackup } from './writeBackup';
 const MIME_TYPE = 'application/octet-stream';
 
 export interface BackupFile extends SharedFile {
-  createdAt: LocalDateTime;
+  checkpoint: BackupCheckpoint;
 }
 
 export async function createBackupFile(
@@ -27,18 +29,18 @@ export async function createBackupFile(
   // The time keeps a second backup on the same day from replacing the first at its destination.
   const fileName = buildFileName([title, company, getDatePart(now), getTimePart(now)], 'jsonl');
   const path = await createExportPath(fileStorage, fileName);
-  const { createdAt } = await writeBackup(services, path, control);
-  return { path, mimeType: MIME_TYPE, title, createdAt };
+  const checkpoint = await writeBackup(services, path, control);
+  return { path, mimeType: MIME_TYPE, title, checkpoint };
 }
 
 /** Opens the share sheet. Only a file that is shared counts as the last backup. */
 export async function shareBackupFile(
   { database, shareService }: Pick<AppServices, 'database' | 'shareService'>,
-  { createdAt, ...file }: BackupFile,
+  { checkpoint, ...file }: BackupFile,
 ): Promise<ShareOutcome> {
   const outcome = await shareService.shareFile(file);
   if (outcome === 'shared') {
-    await updateSettings(database, { lastBackupAt: createdAt });
+    await recordBackup(database, checkpoint);
   }
   return outcome;
 }

@@ -126,3 +126,13 @@ test('keeps the sales when a completed restore is committed again', async () => 
 
   expect(await listStoredSales(services.database)).toMatchObject([{ productName: 'Tea' }]);
 });
+
+test('keeps the sales when another file was staged after the reviewed one', async () => {
+  const services = await seedServices({ sales: [{ productName: 'Tea' }] });
+  const { backup } = await stageContent(services, await createBackupText(services));
+  await stageContent(services, await createBackupText(await seedServices()));
+
+  await Promise.allSettled([commitRestore(services, backup)]);
+
+  expect(await listStoredSales(services.database)).toMatchObject([{ productName: 'Tea' }]);
+});

@@ -13,6 +13,12 @@ export async function commitRestore(
   backup: BackupSummary,
 ): Promise<void> {
   const { database, fileStorage } = services;
+  const { saleCount } = backup.overview;
+  const stagedCount = await staging.countStagedSales(database);
+  if (stagedCount !== saleCount) {
+    throw new Error(`stagedCount must be ${saleCount}, received ${stagedCount}`);
+  }
+
   const logoPath = createLogoPath();
   await staging.stageLogoPaths(database, logoPath);
   if (backup.logoBase64) {
@@ -26,8 +32,9 @@ export async function commitRestore(
     { sql: 'DELETE FROM categories' },
     { sql: 'DELETE FROM quick_sale_tiles' },
     ...backup.categories.map(buildCategoryInsert),
-    ...staging.buildStagedSalesCopy(backup.overview.saleCount),
+    ...staging.buildStagedSalesCopy(saleCount),
     buildProfileUpdate({ ...backup.profile, logoPath: backup.logoBase64 ? logoPath : null }),
+    // Last, because replacing the row also clears the uncovered changes that the copy has counted.
     buildSettingsReplacement({ ...settings, lastBackupAt: backup.createdAt }),
   ]);
 

@@ -1,11 +1,11 @@
 import {
   addSaleToOverview,
+  type BackupCheckpoint,
   type BackupHeader,
-  type BackupSummary,
   EMPTY_OVERVIEW,
 } from '../../domain/backup';
 import type { AppServices } from '../appServices';
-import { getSalesOverview } from '../database/backupRepository';
+import { countUncoveredChanges, getSalesOverview } from '../database/backupRepository';
 import { listCategories } from '../database/categoryRepository';
 import { getProfile } from '../database/profileRepository';
 import { forEachSalePage } from '../database/saleExportRepository';
@@ -64,11 +64,12 @@ export async function writeBackup(
   services: BackupServices,
   path: string,
   control: TaskControl,
-): Promise<BackupSummary> {
+): Promise<BackupCheckpoint> {
   const { database, fileStorage } = services;
   try {
     // An Undo can bring back a sale that the paging has passed, and the counts then differ.
     for (let attemptIndex = 0; attemptIndex < MAX_ATTEMPT_COUNT; attemptIndex++) {
+      const changeCount = await countUncoveredChanges(database);
       await fileStorage.deletePath(path);
       await writeRecords(services, path, control);
       const backup = await readBackup(fileStorage, path, (_sales, fraction) =>
@@ -77,7 +78,7 @@ export async function writeBackup(
 
       const { saleCount } = await getSalesOverview(database);
       if (backup.overview.saleCount === saleCount) {
-        return backup;
+        return { createdAt: backup.createdAt, changeCount };
       }
     }
     throw new Error(`saleCount differed from the database in ${MAX_ATTEMPT_COUNT} attempts`);

@@ -1,18 +1,28 @@
 import { screen } from '@testing-library/react-native';
 import { openBackupScreen, pressBackUp } from '../../support/backupScreen';
 import { advanceTime, openTab, pressButton } from '../../support/interactions';
-import { renderApp } from '../../support/renderApp';
+import { launchApp, renderApp } from '../../support/renderApp';
+import { seedServices } from '../../support/seedServices';
+import { setNow } from '../../support/time';
 
-const DECEMBER_SALE = { soldAt: '2026-12-20T10:00:00' };
+const DECEMBER_SALE_TIME = '2026-12-20T10:00:00';
+
+/** Logs one sale at `loggedAt`, then starts the app on 22 January 2027. */
+async function launchAfterSale(loggedAt, settings?) {
+  setNow(loggedAt);
+  const services = await seedServices({ sales: [{ soldAt: loggedAt }], settings });
+  setNow('2027-01-22T14:32:00');
+  return launchApp(services);
+}
 
 test.each([
-  ['Never', null, {}],
-  ['3 days ago', '2027-01-19T19:00:00', DECEMBER_SALE],
-  ['32 days ago', '2026-12-21T19:00:00', DECEMBER_SALE],
-  ['34 days ago · Time to back up', '2026-12-19T19:00:00', DECEMBER_SALE],
-  ['Never · Time to back up', null, DECEMBER_SALE],
-])('shows "%s" in the Settings row', async (expected, lastBackupAt, sale) => {
-  await renderApp({ sales: [sale], settings: { lastBackupAt } });
+  ['Never', null, '2027-01-22T09:00:00'],
+  ['3 days ago', '2027-01-19T19:00:00', '2027-01-22T09:00:00'],
+  ['34 days ago', '2026-12-19T19:00:00', '2027-01-22T09:00:00'],
+  ['34 days ago · Time to back up', '2026-12-19T19:00:00', DECEMBER_SALE_TIME],
+  ['Never · Time to back up', null, DECEMBER_SALE_TIME],
+])('shows "%s" in the Settings row', async (expected, lastBackupAt, loggedAt) => {
+  await launchAfterSale(loggedAt, { lastBackupAt });
 
   await openTab('Settings');
 
@@ -33,7 +43,7 @@ describe('with a sale', () => {
   let services;
 
   beforeEach(async () => {
-    services = await renderApp({ sales: [DECEMBER_SALE] });
+    services = await launchAfterSale(DECEMBER_SALE_TIME);
     await openBackupScreen();
   });
 

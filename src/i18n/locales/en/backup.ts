@@ -14,14 +14,14 @@ export const backup = {
     label: 'Last backup',
     none: 'None yet',
     noSales: 'You can back up once you have logged a sale.',
-    salesSince: 'Your sales since {{date}} are not in a backup.',
+    salesSince: 'Sales logged or changed since {{date}} are not in a backup.',
   },
   create: {
     description:
       'One file holds your sales, categories, profile, logo and settings. Keep it somewhere private, away from this phone.',
     action: 'Back up now',
     progress: 'Preparing your backup',
-    success: 'Backup sent',
+    success: 'Backup sent. Check that it arrived.',
     failed: 'Could not back up. Check that this phone has free space, then try again.',
     tooLarge: 'Your data is over the 1 GB that a backup can hold. Use “Export all sales” instead.',
   },

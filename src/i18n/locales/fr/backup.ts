@@ -17,14 +17,14 @@ export const backup: Translation<typeof en.backup> = {
     label: 'Dernière sauvegarde',
     none: 'Aucune',
     noSales: 'Vous pourrez sauvegarder dès votre première vente.',
-    salesSince: 'Vos ventes depuis le {{date}} ne sont pas sauvegardées.',
+    salesSince: 'Les ventes saisies ou modifiées depuis le {{date}} ne sont pas sauvegardées.',
   },
   create: {
     description:
       'Un seul fichier réunit vos ventes, catégories, profil, logo et réglages. Gardez-le en lieu sûr, ailleurs que sur ce téléphone.',
     action: 'Sauvegarder',
     progress: 'Sauvegarde en cours',
-    success: 'Sauvegarde envoyée',
+    success: 'Sauvegarde envoyée. Vérifiez qu’elle est bien arrivée.',
     failed:
       'Sauvegarde impossible. Vérifiez qu’il reste de la place sur ce téléphone, puis réessayez.',
     tooLarge: 'Vos données dépassent 1\u00a0Go, la limite d’une sauvegarde. Exportez-les en CSV.',
@@ -72,7 +72,7 @@ export const backup: Translation<typeof en.backup> = {
   },
   review: {
     title: 'Restaurer ce fichier\u00a0?',
-    madeOn: 'Créée le {{dateTime}}',
+    madeOn: 'Créé le {{dateTime}}',
     inBackup: 'Sauvegarde',
     onPhone: 'Ce téléphone',
     firstSale: 'Première vente',

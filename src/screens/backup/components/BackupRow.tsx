@@ -10,12 +10,13 @@ export function BackupRow() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const backupAge = useBackupAge() ?? t('backup.age.never');
+  const backupAge = useBackupAge();
+  const ageLabel = backupAge ?? t('backup.age.never');
   const { data: coverage } = useGetBackupCoverageQuery();
   const rowProps = { title: t('backup.title'), onPress: () => navigation.navigate('Backup') };
 
   if (coverage && isBackupOverdue(coverage, today)) {
-    const subtitle = `${backupAge} · ${t('backup.overdue')}`;
+    const subtitle = `${ageLabel} · ${t('backup.overdue')}`;
     return (
       <SettingsRow
         {...rowProps}
@@ -26,5 +27,10 @@ export function BackupRow() {
       />
     );
   }
-  return <SettingsRow {...rowProps} icon="shield-checkmark" iconColor="green" value={backupAge} />;
+  if (backupAge === null) {
+    return (
+      <SettingsRow {...rowProps} icon="shield-half" iconColor="textSecondary" value={ageLabel} />
+    );
+  }
+  return <SettingsRow {...rowProps} icon="shield-checkmark" iconColor="green" value={ageLabel} />;
 }

@@ -39,11 +39,11 @@ export function BackupStatus({ coverage }: { coverage: BackupCoverage }) {
           )}
         </Fill>
       </Row>
-      {coverage.firstUncoveredSoldAt && (
+      {coverage.firstUncoveredChangeAt && (
         <Notice severity={isOverdue ? 'warning' : 'info'}>
           <Text size="label">
             {t('backup.status.salesSince', {
-              date: formatDate(getDatePart(coverage.firstUncoveredSoldAt), 'dayMonthYear'),
+              date: formatDate(getDatePart(coverage.firstUncoveredChangeAt), 'dayMonthYear'),
             })}
           </Text>
         </Notice>
