@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import { type AppDriver, test } from '../support/fixtures';
 
+const SALES_OF_TODAY = { saleCount: 42, seed: 1 };
+
 async function openBackupScreen(app: AppDriver) {
   await app.openTab('Settings');
   await app.pressButton(new RegExp(`^${app.t('backup.title')},`));
@@ -39,15 +41,15 @@ test('first use', async ({ app }) => {
   await app.saveScreenshot('backup-first-use');
 });
 
-const LAST_BACKUP_TIMES = {
-  never: null,
-  recent: '2027-01-19T19:05:00',
-  overdue: '2026-12-10T19:05:00',
-};
+const BACKUP_STATES = [
+  ['never', null, SALES_OF_TODAY],
+  ['recent', '2027-01-19T19:05:00', SALES_OF_TODAY],
+  ['overdue', '2026-11-09T19:05:00', 'sample'],
+] as const;
 
-for (const [state, lastBackupAt] of Object.entries(LAST_BACKUP_TIMES)) {
+for (const [state, lastBackupAt, dataSet] of BACKUP_STATES) {
   test(`last backup ${state}`, async ({ app, page }) => {
-    await app.launch('sample');
+    await app.launch(dataSet);
     await page.evaluate(changes => window.previewControls.updateSettings(changes), {
       lastBackupAt,
     });
@@ -63,7 +65,7 @@ for (const [state, lastBackupAt] of Object.entries(LAST_BACKUP_TIMES)) {
 }
 
 test('backup outcomes', async ({ app, page }) => {
-  await app.launch('sample');
+  await app.launch(SALES_OF_TODAY);
   await createBackup(app);
   await app.saveScreenshot('backup-sent');
 
@@ -74,7 +76,7 @@ test('backup outcomes', async ({ app, page }) => {
 });
 
 test('rejected files', async ({ app, page }) => {
-  await app.launch('sample');
+  await app.launch(SALES_OF_TODAY);
   await openBackupScreen(app);
 
   await chooseFile(app, page, Buffer.from('{"format":"tillday-backup","version":1}\n'));
@@ -88,7 +90,7 @@ for (const dataSet of ['sample', 'extreme'] as const) {
   test(`review of ${dataSet} data`, async ({ app, page }) => {
     await app.launch(dataSet);
     const bytes = await createBackup(app);
-    await app.launch(dataSet === 'sample' ? { saleCount: 42, seed: 1 } : undefined);
+    await app.launch(dataSet === 'sample' ? SALES_OF_TODAY : undefined);
     await openBackupScreen(app);
     await chooseFile(app, page, bytes);
     await waitForHeading(page, app.t('backup.review.title'));
@@ -120,11 +122,13 @@ test('move to a new phone', async ({ app, page }) => {
   await app.pressButton(app.t('backup.firstUseLink'));
   await delayDatabaseCalls(page);
   await chooseFile(app, page, bytes);
+  await page.getByRole('progressbar', { name: app.t('backup.choose.progress') }).waitFor();
   await app.saveScreenshot('backup-validating');
 
   await waitForHeading(page, app.t('backup.review.title'));
   await app.saveScreenshot('backup-review-new-phone');
 
   await app.pressButton(app.t('backup.review.restore'));
+  await page.getByText(app.t('backup.review.progress')).waitFor();
   await app.saveScreenshot('backup-restoring');
 });

@@ -9,6 +9,7 @@ import { Button } from '../../components/ui/Button';
 import { Text } from '../../components/ui/Text';
 import type { StackRouteProps } from '../../types/navigation';
 import { BackupIdentity } from './components/BackupIdentity';
+import { DelayedDialog } from './components/DelayedDialog';
 import { LossNotice } from './components/LossNotice';
 import { OverviewComparison } from './components/OverviewComparison';
 import { useRestoreConfirmation } from './hooks/useRestoreConfirmation';
@@ -40,7 +41,11 @@ export function RestoreScreen({ route }: StackRouteProps<'Restore'>) {
       <Text size="label" color="textSecondary" align="center">
         {t('backup.review.consequence')}
       </Text>
-      {isRestoring && <RestoringDialog />}
+      {isRestoring && (
+        <DelayedDialog>
+          <RestoringDialog />
+        </DelayedDialog>
+      )}
     </StackScreen>
   );
 }

@@ -1,9 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { hasStagingTables } from '../../../src/services/database/stagingRepository';
 import { createBackupText } from '../../support/backup';
 import { chooseFile, openBackupScreen } from '../../support/backupScreen';
 import { listStoredSales } from '../../support/database';
-import { openTab, pressButton, waitUntilIdle } from '../../support/interactions';
+import { advanceTime, openTab, pressButton, waitUntilIdle } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 import { seedServices } from '../../support/seedServices';
 import { CAFE_DATA, readStoredData } from '../../support/storedData';
@@ -34,6 +35,14 @@ describe('on a phone with sales', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(expected);
   });
 
+  test('announces a refusal to the screen reader', async () => {
+    await chooseFile(services, '');
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'This file is empty',
+    );
+  });
+
   test('keeps the sales after a refused file', async () => {
     await chooseFile(services, backupText.slice(0, -60));
 
@@ -53,6 +62,30 @@ describe('on a phone with sales', () => {
     await pressButton('Choose a file');
 
     expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  describe('while a slow file is read', () => {
+    beforeEach(async () => {
+      const { readBytes } = services.fileStorage;
+      services.fileStorage.readBytes = async (...args) => {
+        await new Promise(resolve => setTimeout(resolve, 2000));
+        return readBytes(...args);
+      };
+      await chooseFile(services, backupText);
+    });
+
+    test('shows the progress', async () => {
+      await advanceTime(1000);
+
+      expect(screen.getByRole('progressbar', { name: 'Checking the backup' })).toBeOnTheScreen();
+    });
+
+    test('stages nothing after Back', async () => {
+      await pressButton('Back');
+      await advanceTime(10_000);
+
+      expect(await hasStagingTables(services.database)).toBe(false);
+    });
   });
 
   describe('after choosing a valid file', () => {

@@ -5,7 +5,9 @@ import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
 import { IconCircle } from '../../../components/ui/IconCircle';
 import { Text } from '../../../components/ui/Text';
+import { useAnnouncement } from '../../../components/ui/useAnnouncement';
 import { type FileRejection, useBackupSelection } from '../hooks/useBackupSelection';
+import { DelayedDialog } from './DelayedDialog';
 import { Notice } from './Notice';
 
 export function RestoreCard({ isPrimary }: { isPrimary: boolean }) {
@@ -35,12 +37,14 @@ export function RestoreCard({ isPrimary }: { isPrimary: boolean }) {
         onPress={selectBackup}
       />
       {progress !== null && (
-        <ProgressDialog
-          icon="document-text"
-          title={t('backup.choose.progress')}
-          fraction={progress}
-          onCancel={cancelValidation}
-        />
+        <DelayedDialog>
+          <ProgressDialog
+            icon="document-text"
+            title={t('backup.choose.progress')}
+            fraction={progress}
+            onCancel={cancelValidation}
+          />
+        </DelayedDialog>
       )}
     </Card>
   );
@@ -48,11 +52,13 @@ export function RestoreCard({ isPrimary }: { isPrimary: boolean }) {
 
 function RejectionNotice({ code, fileName }: FileRejection) {
   const { t } = useTranslation();
+  const title = t(`backup.fileErrors.${code}.title`);
+  useAnnouncement(title);
 
   return (
     <Notice severity="error">
-      <Text role="alert" aria-live="polite" size="label" weight="bold">
-        {t(`backup.fileErrors.${code}.title`)}
+      <Text role="alert" size="label" weight="bold">
+        {title}
       </Text>
       <Text size="label">
         {t(`backup.fileErrors.${code}.advice`)} {t('backup.choose.unchanged')}
