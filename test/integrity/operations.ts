@@ -127,7 +127,7 @@ const OPERATIONS = {
 };
 
 export const operationArbitrary = fc.record({
-  // The repeats make the books grow, and make an Undo likely before the next purge.
+  // The repeats make the sale count grow, and make an Undo likely before the next purge.
   name: fc.constantFrom(
     ...Object.keys(OPERATIONS),
     ...Array(4).fill('addSale'),

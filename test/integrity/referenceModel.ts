@@ -1,4 +1,4 @@
-/** The books as a plain array. It shares no code with the app. */
+/** The sales as a plain array. It shares no code with the app. */
 export function createReferenceModel() {
   return { sales: [], categoryNames: [] };
 }
