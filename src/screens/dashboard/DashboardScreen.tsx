@@ -1,8 +1,5 @@
 import { ScrollingTabScreen } from '../../components/layout/TabScreen';
 import { ErrorState } from '../../components/ui/ErrorState';
-import { useToday } from '../../state/contexts';
-import { useGetDashboardQuery } from '../../state/dashboardApi';
-import { selectDataOrError } from '../../state/selectDataOrError';
 import { DashboardHeader } from './components/DashboardHeader';
 import { DashboardSkeleton } from './components/DashboardSkeleton';
 import { FigureTiles } from './components/FigureTiles';
@@ -11,7 +8,8 @@ import { LatestSales } from './components/LatestSales';
 import { MonthCard } from './components/MonthCard';
 import { QuickSale } from './components/QuickSale';
 import { SevenDayCard } from './components/SevenDayCard';
-import { useIsQuickSaleFirst } from './hooks/useIsQuickSaleFirst';
+import { useDashboardQuery } from './hooks/useDashboardQuery';
+import { useIsMainActionFirst } from './hooks/useIsMainActionFirst';
 
 export function DashboardScreen() {
   return (
@@ -23,12 +21,8 @@ export function DashboardScreen() {
 }
 
 function DashboardCards() {
-  const {
-    data: dashboard,
-    isError,
-    refetch,
-  } = useGetDashboardQuery(useToday(), { selectFromResult: selectDataOrError });
-  const isQuickSaleFirst = useIsQuickSaleFirst();
+  const { data: dashboard, isError, refetch } = useDashboardQuery();
+  const isMainActionFirst = useIsMainActionFirst();
 
   if (isError) {
     return <ErrorState onRetry={refetch} />;
@@ -37,17 +31,24 @@ function DashboardCards() {
     return <DashboardSkeleton />;
   }
 
-  const hasSales = dashboard.latestSales.length > 0;
-  const quickSale = hasSales && <QuickSale tiles={dashboard.tiles} />;
+  if (dashboard.latestSales.length === 0) {
+    return (
+      <>
+        {isMainActionFirst && <FirstUseCard />}
+        <MonthCard {...dashboard.monthTotals} />
+        {!isMainActionFirst && <FirstUseCard />}
+        <FigureTiles dashboard={dashboard} />
+      </>
+    );
+  }
   return (
     <>
       <MonthCard {...dashboard.monthTotals} />
-      {!hasSales && <FirstUseCard />}
-      {isQuickSaleFirst && quickSale}
+      {isMainActionFirst && <QuickSale tiles={dashboard.tiles} />}
       <FigureTiles dashboard={dashboard} />
-      {hasSales && <SevenDayCard dailyTotals={dashboard.lastSevenDays} />}
-      {!isQuickSaleFirst && quickSale}
-      {hasSales && <LatestSales sales={dashboard.latestSales} />}
+      <SevenDayCard dailyTotals={dashboard.lastSevenDays} />
+      {!isMainActionFirst && <QuickSale tiles={dashboard.tiles} />}
+      <LatestSales sales={dashboard.latestSales} />
     </>
   );
 }

@@ -83,3 +83,14 @@ test.each([
 
   expect(screen.getAllByText(/^(Quick sale|Last 7 days)$/)[0]).toHaveTextContent(expected);
 });
+
+test.each([
+  [844, 'January revenue'],
+  [568, 'No sales yet'],
+])('without sales at height %i puts "%s" first', async (height, expected) => {
+  Dimensions.set({ window: { width: 390, height, scale: 3, fontScale: 1 } });
+
+  await renderApp();
+
+  expect(screen.getAllByText(/^(No sales yet|January revenue)$/)[0]).toHaveTextContent(expected);
+});

@@ -21,7 +21,7 @@ export const dashboard = {
   },
   firstUse: {
     title: 'No sales yet',
-    message: 'Log a sale and your figures appear here. No account or connection needed.',
+    message: 'Log a sale to see your figures here.\nNo account or connection needed.',
     action: 'Add your first sale',
   },
 };

@@ -24,7 +24,7 @@ export const dashboard: Translation<typeof en.dashboard> = {
   },
   firstUse: {
     title: 'Pas encore de vente',
-    message: 'Notez une vente et vos chiffres s’affichent ici. Sans compte ni connexion.',
+    message: 'Vos chiffres s’afficheront ici.\nSans compte ni connexion.',
     action: 'Noter ma première vente',
   },
 };

@@ -4,7 +4,7 @@ import { Column, Row } from '../../../components/layout/Flex';
 import { Placeholder } from '../../../components/ui/Skeleton';
 import { radius } from '../../../theme/metrics';
 import { heights } from '../dashboardLayout';
-import { useIsQuickSaleFirst } from '../hooks/useIsQuickSaleFirst';
+import { useIsMainActionFirst } from '../hooks/useIsMainActionFirst';
 import { QuickSaleGrid } from './QuickSaleGrid';
 
 function renderTilePlaceholder() {
@@ -13,7 +13,7 @@ function renderTilePlaceholder() {
 
 export function DashboardSkeleton() {
   const { t } = useTranslation();
-  const isQuickSaleFirst = useIsQuickSaleFirst();
+  const isMainActionFirst = useIsMainActionFirst();
   const quickSale = <QuickSaleGrid renderTile={renderTilePlaceholder} />;
   const figureRow = (
     <Row $gap="md">
@@ -25,11 +25,11 @@ export function DashboardSkeleton() {
   return (
     <Column $gap="md" accessible role="progressbar" aria-label={t('common.loading')}>
       <Placeholder $height={heights.monthCard} />
-      {isQuickSaleFirst && quickSale}
+      {isMainActionFirst && quickSale}
       {figureRow}
       {figureRow}
       <Placeholder $height={heights.sevenDayCard} />
-      {!isQuickSaleFirst && quickSale}
+      {!isMainActionFirst && quickSale}
     </Column>
   );
 }
