@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { HISTORY_PERIOD_UNITS, type HistoryPeriodUnit } from '../../src/domain/period';
+import { blockRevenueQueries } from '../support/blockRevenueQueries';
 import { type AppDriver, test } from '../support/fixtures';
 import { dragRow, locateSaleRows } from '../support/history';
 
@@ -19,6 +20,13 @@ test('no data', async ({ app, page }) => {
   await page.evaluate(() => window.previewControls.setReadsFailing(true));
   await selectUnit(app, page, 'week');
   await app.saveScreenshot('history-error');
+});
+
+test('loading', async ({ app, page }) => {
+  await blockRevenueQueries(page);
+  await app.launch('sample');
+  await app.openTab('History');
+  await app.saveScreenshot('history-loading');
 });
 
 test('periods', async ({ app, page }) => {
@@ -56,6 +64,20 @@ test('filters', async ({ app, page }) => {
     await app.pressButton(app.t('common.previousPeriod'));
   }
   await app.saveScreenshot('history-payment-no-match');
+});
+
+test('payment split in four parts', async ({ app, page }) => {
+  await app.launch('sample');
+  await app.openTab('History');
+  await locateSaleRows(page).first().click();
+  await page
+    .getByRole('group', { name: app.t('saleForm.paymentMethod') })
+    .getByText(app.t('common.paymentMethods.card'))
+    .click();
+  await app.pressButton(app.t('common.save'));
+  await page.getByRole('alert').waitFor();
+  await page.getByRole('alert').waitFor({ state: 'hidden' });
+  await app.saveScreenshot('history-payment-split');
 });
 
 test('deletion', async ({ app, page }) => {

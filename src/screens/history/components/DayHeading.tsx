@@ -7,6 +7,10 @@ import type { DailyTotals } from '../../../domain/totals';
 import { useFormatter, useToday } from '../../../state/contexts';
 import { spacing } from '../../../theme/metrics';
 import { selectColor } from '../../../theme/themes';
+import { textSizes } from '../../../theme/typography';
+
+/** With larger text, the amount would leave no room for the date. */
+const MAX_FONT_SCALE = textSizes.title.maxScale;
 
 interface DayHeadingProps {
   totals: DailyTotals;
@@ -29,14 +33,16 @@ export const DayHeading = memo(({ totals, height }: DayHeadingProps) => {
       style={{ height }}
     >
       <Labels style={{ rowGap: height }}>
-        <Text weight="bold" numberOfLines={1}>
+        <Text maxFontSizeMultiplier={MAX_FONT_SCALE} weight="bold" numberOfLines={1}>
           {dateText}
         </Text>
-        <Text size="caption" color="textSecondary">
+        <Text maxFontSizeMultiplier={MAX_FONT_SCALE} size="caption" color="textSecondary">
           {countText}
         </Text>
       </Labels>
-      <Text weight="bold">{amountText}</Text>
+      <Text maxFontSizeMultiplier={MAX_FONT_SCALE} weight="bold">
+        {amountText}
+      </Text>
     </Container>
   );
 });

@@ -4,9 +4,9 @@ import styled from 'styled-components/native';
 import { ScreenColumn } from '../../../components/layout/Screen';
 import { TabTitle } from '../../../components/layout/TabScreen';
 import { useIsKeyboardVisible } from '../../../components/layout/useIsKeyboardVisible';
+import { useIsWindowShort } from '../../../components/layout/useIsWindowShort';
 import { spacing } from '../../../theme/metrics';
 import type { HistoryPeriod } from '../hooks/useHistoryFilter';
-import { useIsWindowShort } from '../hooks/useIsWindowShort';
 import { PeriodControl } from './PeriodControl';
 import { SearchField } from './SearchField';
 
@@ -17,7 +17,7 @@ interface HistoryHeaderProps {
   onSearchTextChange(searchText: string): void;
 }
 
-/** In a short window or above the keyboard, it gives up its title, then its period, to the list. */
+/** Hides the title in a short window or while the owner types, and the period when both apply. */
 export function HistoryHeader(props: HistoryHeaderProps) {
   const { period, searchText, onPeriodChange, onSearchTextChange } = props;
   const { t } = useTranslation();

@@ -7,7 +7,7 @@ import type { SaleFilter } from '../../../domain/sale';
 import { sizes, spacing } from '../../../theme/metrics';
 import { useHistoryQueries } from '../hooks/useHistoryQueries';
 import { NoSales } from './NoSales';
-import { PaymentFilter, PaymentFilterPlaceholder } from './PaymentFilter';
+import { PaymentFilter } from './PaymentFilter';
 import { SaleList } from './SaleList';
 import { TotalFooter } from './TotalFooter';
 
@@ -32,14 +32,13 @@ export function HistoryResults(props: HistoryResultsProps) {
     );
   }
 
-  const paymentFilter = paymentTotals ? (
+  const paymentFilter = (
     <PaymentFilter
       paymentTotals={paymentTotals}
+      loadedSales={history?.sales ?? []}
       value={filter.paymentMethod}
       onChange={onPaymentMethodChange}
     />
-  ) : (
-    <>{history?.sales.some(sale => sale.paymentMethod) && <PaymentFilterPlaceholder />}</>
   );
 
   const emptyContent = history ? (

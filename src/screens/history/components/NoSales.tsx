@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { useIsWindowShort } from '../../../components/layout/useIsWindowShort';
 import { Button } from '../../../components/ui/Button';
 import { EmptyState, EmptyStateIcon } from '../../../components/ui/EmptyState';
 import type { SaleFilter } from '../../../domain/sale';
-import { useIsWindowShort } from '../hooks/useIsWindowShort';
 
 interface NoSalesProps {
   filter: SaleFilter;
@@ -14,7 +14,7 @@ interface NoSalesProps {
 export function NoSales({ filter, onClearSearch, onClearPaymentMethod }: NoSalesProps) {
   const { t } = useTranslation();
   const { searchText, paymentMethod } = filter;
-  // In a short window, the selected payment chip takes the illustration's room.
+  // A short window cannot hold both the payment chips and the illustration.
   const isIllustrated = !useIsWindowShort() || paymentMethod === undefined;
 
   if (searchText) {

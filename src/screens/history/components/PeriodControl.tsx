@@ -14,6 +14,7 @@ import {
 } from '../../../domain/period';
 import { useFormatter, useToday } from '../../../state/contexts';
 import { sizes } from '../../../theme/metrics';
+import { textSizes } from '../../../theme/typography';
 import { formatPeriodTitle } from '../formatPeriodTitle';
 import type { HistoryPeriod } from '../hooks/useHistoryFilter';
 
@@ -31,7 +32,7 @@ export function PeriodControl({ period, onChange }: PeriodControlProps) {
   const backLabel = t(`history.backToCurrentPeriod.${period.unit}`);
 
   const titleText = (
-    <Text weight="bold" align="center">
+    <Text weight="bold" align="center" maxFontSizeMultiplier={textSizes.title.maxScale}>
       {title}
     </Text>
   );

@@ -1,4 +1,4 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useNavigation, useRoute, useScrollToTop } from '@react-navigation/native';
 import { type ReactElement, useDeferredValue, useLayoutEffect, useMemo, useRef } from 'react';
 import { FlatList, Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSaleDeletion } from '../../../components/sales/useSaleDeletion';
@@ -41,9 +41,11 @@ export function SaleList({ history, header, emptyContent, onEndReached }: SaleLi
   const filterKey = JSON.stringify(history?.filter);
   const isFilterNew = useDeferredValue(filterKey) !== filterKey;
 
+  // Each link from the Dashboard passes new parameters, and must show the payment split.
+  const { params } = useRoute();
   useLayoutEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filterKey]);
+  }, [filterKey, params]);
 
   return (
     <FlatList
