@@ -8,9 +8,9 @@ import { PERIOD_UNITS_BY_RANGE_TYPE, type ReportRequest } from '../../domain/rep
 import { useGetReportSummaryQuery } from '../../state/reportApi';
 import { AnchorDateControl } from './components/AnchorDateControl';
 import { CustomRangeControl } from './components/CustomRangeControl';
+import { CategoryCard, TotalCard } from './components/RangeCards';
 import { RangeTypeControl } from './components/RangeTypeControl';
 import { ReportActions } from './components/ReportActions';
-import { CategoryCard, TotalCard } from './components/SummaryCards';
 import { useReportRequest } from './hooks/useReportRequest';
 import { RangeInsights } from './insights/RangeInsights';
 

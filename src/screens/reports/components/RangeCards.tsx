@@ -10,13 +10,13 @@ import { TotalFigures } from './TotalFigures';
 const TOTAL_SKELETON_HEIGHT = 167;
 const CATEGORY_SKELETON_HEIGHT = 176;
 
-interface SummaryCardProps {
+interface RangeCardProps {
   summary: ReportSummary | undefined;
   /** True while `summary` is still that of the previous range. */
   isStale: boolean;
 }
 
-export function TotalCard({ summary, isStale }: SummaryCardProps) {
+export function TotalCard({ summary, isStale }: RangeCardProps) {
   const { t } = useTranslation();
 
   if (!summary) {
@@ -39,7 +39,7 @@ export function TotalCard({ summary, isStale }: SummaryCardProps) {
   );
 }
 
-export function CategoryCard({ summary, isStale }: SummaryCardProps) {
+export function CategoryCard({ summary, isStale }: RangeCardProps) {
   if (!summary) {
     return <Placeholder $height={CATEGORY_SKELETON_HEIGHT} />;
   }
