@@ -12,13 +12,20 @@ interface StackScreenProps {
   header: ReactNode;
   /** Pinned above the keyboard or the home indicator. */
   footer?: ReactNode;
+  /** A form's number of submissions. Each one scrolls the focused input into view. */
+  submitCount?: number;
 }
 
 /** A screen above the tabs: a fixed header, scrolling content and a pinned footer. */
-export function StackScreen({ header, footer, children }: PropsWithChildren<StackScreenProps>) {
+export function StackScreen({
+  header,
+  footer,
+  submitCount,
+  children,
+}: PropsWithChildren<StackScreenProps>) {
   const insets = useSafeAreaInsets();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const { scrollViewRef, contentRef, onScrollViewLayout } = useRevealFocusedInput();
+  const { scrollViewRef, contentRef, onScrollViewLayout } = useRevealFocusedInput(submitCount);
   const bottomPadding = isKeyboardVisible ? spacing.sm : Math.max(insets.bottom, spacing.lg);
 
   // Android needs `behavior` too: an edge-to-edge window does not resize for the keyboard.

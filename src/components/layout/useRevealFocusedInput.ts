@@ -5,8 +5,11 @@ import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 /** Room for what a field shows below itself: an error or suggestions. */
 const SPACE_BELOW_INPUT = 56;
 
-/** Scrolls the focused input into view after the keyboard has shrunk the scroll view. */
-export function useRevealFocusedInput() {
+/**
+ * Scrolls the focused input into view after the keyboard has shrunk the scroll view, and after a
+ * change of `submitCount`, because a rejected submission focuses the first invalid input.
+ */
+export function useRevealFocusedInput(submitCount?: number) {
   const scrollViewRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const [viewportHeight, setViewportHeight] = useState(0);
@@ -21,7 +24,7 @@ export function useRevealFocusedInput() {
       const offset = Math.min(top, top + height + SPACE_BELOW_INPUT - viewportHeight);
       scrollViewRef.current?.scrollTo({ y: Math.max(0, offset) });
     });
-  }, [isKeyboardVisible, viewportHeight]);
+  }, [isKeyboardVisible, viewportHeight, submitCount]);
 
   function onScrollViewLayout({ nativeEvent }: LayoutChangeEvent) {
     setViewportHeight(nativeEvent.layout.height);

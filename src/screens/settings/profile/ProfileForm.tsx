@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { useDiscardGuard } from '../../../components/forms/useDiscardGuard';
 import { BrandHeader } from '../../../components/layout/BrandHeader';
 import { StackScreen } from '../../../components/layout/StackScreen';
+import { useIsWindowShort } from '../../../components/layout/useIsWindowShort';
 import { showErrorToast, showSuccessToast } from '../../../components/toast/showToast';
 import { Button } from '../../../components/ui/Button';
 import { Card } from '../../../components/ui/Card';
@@ -22,13 +23,14 @@ const profileDraftSchema = profileDetailsSchema.extend({ logoBase64: z.string().
 export function ProfileForm({ storedProfile }: { storedProfile: ProfileDraft }) {
   const { t } = useTranslation();
   const { haptics } = useServices();
+  const isWindowShort = useIsWindowShort();
   const [saveProfile] = useSaveProfileMutation();
   const form = useForm<ProfileDraft>({
     resolver: zodResolver(profileDraftSchema),
     defaultValues: storedProfile,
     mode: 'onTouched',
   });
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty, isSubmitting, submitCount } = form.formState;
   const { discardDialog, closeWithoutAsking } = useDiscardGuard(isDirty);
 
   const submitProfile = form.handleSubmit(async draft => {
@@ -42,18 +44,27 @@ export function ProfileForm({ storedProfile }: { storedProfile: ProfileDraft }) 
     closeWithoutAsking();
   });
 
+  const preview = (
+    <SettingsSection title={t('settings.profile.previewTitle')}>
+      <ReportHeaderPreview control={form.control} />
+    </SettingsSection>
+  );
+  const logoField = <LogoField control={form.control} />;
+
+  // In a short window the text fields come first, so that their errors need no scrolling.
   return (
     <StackScreen
+      submitCount={submitCount}
       header={<BrandHeader title={t('settings.profile.title')} />}
       footer={<Button label={t('common.save')} isBusy={isSubmitting} onPress={submitProfile} />}
     >
-      <SettingsSection title={t('settings.profile.previewTitle')}>
-        <ReportHeaderPreview control={form.control} />
-      </SettingsSection>
+      {!isWindowShort && preview}
       <Card>
-        <LogoField control={form.control} />
+        {!isWindowShort && logoField}
         <ProfileTextFields form={form} />
+        {isWindowShort && logoField}
       </Card>
+      {isWindowShort && preview}
       {discardDialog}
     </StackScreen>
   );
