@@ -18,6 +18,9 @@ import { textSizes } from '../../../theme/typography';
 import { formatPeriodTitle } from '../formatPeriodTitle';
 import type { HistoryPeriod } from '../hooks/useHistoryFilter';
 
+/** The control never scrolls, so larger text would leave too little of the list. */
+const MAX_FONT_SCALE = textSizes.title.maxScale;
+
 interface PeriodControlProps {
   period: HistoryPeriod;
   onChange(period: HistoryPeriod): void;
@@ -32,7 +35,7 @@ export function PeriodControl({ period, onChange }: PeriodControlProps) {
   const backLabel = t(`history.backToCurrentPeriod.${period.unit}`);
 
   const titleText = (
-    <Text weight="bold" align="center" maxFontSizeMultiplier={textSizes.title.maxScale}>
+    <Text maxFontSizeMultiplier={MAX_FONT_SCALE} weight="bold" align="center">
       {title}
     </Text>
   );
@@ -52,7 +55,7 @@ export function PeriodControl({ period, onChange }: PeriodControlProps) {
         {isCurrentPeriod ? (
           <Description accessible>
             {titleText}
-            <Text size="caption" color="textSecondary">
+            <Text maxFontSizeMultiplier={MAX_FONT_SCALE} size="caption" color="textSecondary">
               {t(`history.currentPeriod.${period.unit}`)}
             </Text>
           </Description>
@@ -64,7 +67,13 @@ export function PeriodControl({ period, onChange }: PeriodControlProps) {
             <Description>
               {titleText}
               <Row $gap="xs">
-                <Text size="caption" weight="medium" color="accentText" numberOfLines={2}>
+                <Text
+                  maxFontSizeMultiplier={MAX_FONT_SCALE}
+                  size="caption"
+                  weight="medium"
+                  color="accentText"
+                  numberOfLines={2}
+                >
                   {backLabel}
                 </Text>
                 <Icon name="return-down-forward" size={14} color="accentText" />
