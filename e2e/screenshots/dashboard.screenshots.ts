@@ -1,3 +1,4 @@
+import { blockRevenueQueries } from '../support/blockRevenueQueries';
 import { test } from '../support/fixtures';
 
 test('first use', async ({ app }) => {
@@ -6,15 +7,7 @@ test('first use', async ({ app }) => {
 });
 
 test('loading', async ({ app, page }) => {
-  // The database worker never receives the queries of revenue, so they stay pending.
-  await page.addInitScript(() => {
-    const { postMessage } = Worker.prototype;
-    Worker.prototype.postMessage = function (message: unknown) {
-      if (!JSON.stringify(message).includes('revenueMinor')) {
-        postMessage.call(this, message);
-      }
-    };
-  });
+  await blockRevenueQueries(page);
   await app.launch();
   await app.saveScreenshot('dashboard-loading');
 });
