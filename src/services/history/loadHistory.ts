@@ -1,4 +1,5 @@
 import partition from 'lodash/partition';
+import sortBy from 'lodash/sortBy';
 import { getDatePart } from '../../domain/localDate';
 import { containsDate } from '../../domain/period';
 import type { SaleFilter } from '../../domain/sale';
@@ -48,7 +49,7 @@ async function updateDailyTotals(
   const range = { start, end: laterDates.at(-1) ?? start };
   const updatedTotals = await listDailyTotals(database, { ...history.filter, range });
   const otherTotals = history.dailyTotals.filter(({ date }) => !containsDate(range, date));
-  return { ...history, dailyTotals: [...updatedTotals, ...otherTotals] };
+  return { ...history, dailyTotals: sortBy([...updatedTotals, ...otherTotals], 'date') };
 }
 
 export async function loadHistory(
@@ -92,14 +93,16 @@ export async function refreshHistory(
   const [outdatedSales, unchangedSales] = partition(history.sales, sale =>
     changedSaleIds.includes(sale.id),
   );
-  const storedSales = await listHistorySalesById(database, filter, changedSaleIds);
+  const [storedSales, updatedHistory] = await Promise.all([
+    listHistorySalesById(database, filter, changedSaleIds),
+    // The cursor's day is partly loaded, so a sale outside `sales` can change its totals.
+    updateDailyTotals(database, history, endCursor ? [endCursor] : []),
+  ]);
   const updatedSales = storedSales.filter(
     sale => !endCursor || compareNewestFirst(sale, endCursor) <= 0,
   );
 
   const sales = [...unchangedSales, ...updatedSales].sort(compareNewestFirst);
   const affectedSales = [...outdatedSales, ...updatedSales];
-  const updatedHistory = await updateDailyTotals(database, { ...history, sales }, affectedSales);
-  // The cursor's day is partly loaded, so a sale outside `sales` can change its totals.
-  return updateDailyTotals(database, updatedHistory, endCursor ? [endCursor] : []);
+  return updateDailyTotals(database, { ...updatedHistory, sales }, affectedSales);
 }
