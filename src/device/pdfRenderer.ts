@@ -1,5 +1,6 @@
 import { generatePDF } from 'react-native-html-to-pdf';
 import type { PdfRenderer } from '../services/appServices';
+import { createSerialQueue } from '../services/serialQueue';
 import { fileStorage } from './fileStorage';
 
 /**
@@ -35,13 +36,6 @@ async function renderFile(html: string): Promise<string> {
 
 export function createPdfRenderer(): PdfRenderer {
   // The library has one web view: a concurrent call fails on Android and drops the first on iOS.
-  let previousRender: Promise<unknown> = Promise.resolve();
-
-  return {
-    renderPdf(html) {
-      const render = previousRender.then(() => renderFile(html));
-      previousRender = Promise.allSettled([render]);
-      return render;
-    },
-  };
+  const enqueueOperation = createSerialQueue();
+  return { renderPdf: html => enqueueOperation(() => renderFile(html)) };
 }

@@ -2,6 +2,7 @@ import type { Language } from '../../domain/settings';
 import { i18nInstances } from '../../i18n/instances';
 import type { AppServices, PermissionStatus, ReminderScheduler } from '../appServices';
 import { getSettings, updateSettings } from '../database/settingsRepository';
+import { createSerialQueue } from '../serialQueue';
 
 export const REMINDER_HOUR = 20;
 
@@ -38,12 +39,6 @@ async function replaceReminder({
  * the notification permission. Overlapping calls run in sequence, so at most one reminder exists.
  */
 export function createReminderSynchronizer(services: ReminderServices) {
-  let previousCall: Promise<unknown> = Promise.resolve();
-
-  return function synchronizeReminder(): Promise<PermissionStatus> {
-    const call = previousCall.then(() => replaceReminder(services));
-    // The caller receives the error; the next call starts either way.
-    previousCall = call.catch(() => undefined);
-    return call;
-  };
+  const enqueueOperation = createSerialQueue();
+  return () => enqueueOperation(() => replaceReminder(services));
 }

@@ -7,10 +7,10 @@ import type { PaymentMethod } from '../../../domain/paymentMethod';
 import type { Product } from '../../../domain/product';
 import { mergeRepeatedSale } from '../../../domain/quickSale';
 import type { SaleDraft } from '../../../domain/sale';
+import { createSerialQueue } from '../../../services/serialQueue';
 import { useServices } from '../../../state/contexts';
 import { useSaveSaleMutation } from '../../../state/saleApi';
 import { useQuickSaleUndo } from './useQuickSaleUndo';
-import { useSerialQueue } from './useSerialQueue';
 import { useStableCallback } from './useStableCallback';
 import { useToastPosition } from './useToastPosition';
 
@@ -19,7 +19,7 @@ export function useQuickSale() {
   const { t } = useTranslation();
   const { clock, haptics } = useServices();
   const [saveSale] = useSaveSaleMutation();
-  const enqueueOperation = useSerialQueue();
+  const [enqueueOperation] = useState(createSerialQueue);
   const { panelRef, updateToastPosition, getToastPosition } = useToastPosition();
   const { offerUndo, getOpenSale } = useQuickSaleUndo(enqueueOperation, getToastPosition);
   // The next sale's toast replaces an error toast, so the tile shows the failure too.

@@ -10,9 +10,9 @@ import {
 } from '../../../components/toast/showToast';
 import { calculateLineTotal } from '../../../domain/money';
 import type { SaleDraft } from '../../../domain/sale';
+import type { EnqueueOperation } from '../../../services/serialQueue';
 import { useFormatter } from '../../../state/contexts';
 import { useMarkSaleDeletedMutation, usePurgeSalesMutation } from '../../../state/saleApi';
-import type { EnqueueOperation } from './useSerialQueue';
 
 /** Shows the Undo toast of a quick sale. The sale is "open" while that toast is visible. */
 export function useQuickSaleUndo(
