@@ -1,7 +1,7 @@
 import type { CurrencyDecimals } from './currency';
 
 /** Amounts are stored in hundredths, whatever the currency symbol. */
-export const MINOR_UNITS_PER_MAJOR = 100;
+const MINOR_UNITS_PER_MAJOR = 100;
 
 export interface SaleTotals {
   revenueMinor: number;

@@ -5,7 +5,7 @@ import type { Language } from '../domain/settings';
 const NO_BREAK_SPACE = '\u00a0';
 
 // French normally groups with U+202F, for which Roboto has no glyph.
-export const SEPARATORS: Record<Language, { decimal: string; group: string }> = {
+const SEPARATORS: Record<Language, { decimal: string; group: string }> = {
   en: { decimal: '.', group: ',' },
   fr: { decimal: ',', group: NO_BREAK_SPACE },
 };

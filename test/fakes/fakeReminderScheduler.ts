@@ -1,4 +1,4 @@
-export const FAKE_REMINDER_ID = 'fake-reminder';
+const FAKE_REMINDER_ID = 'fake-reminder';
 
 export function createFakeReminderScheduler() {
   const scheduler = {

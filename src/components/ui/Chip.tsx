@@ -73,7 +73,7 @@ export const ChipGroup = styled.View`
   column-gap: ${CHIP_GAP}px;
 `;
 
-export const ColorDot = styled.View<{ $color: ColorName }>`
+const ColorDot = styled.View<{ $color: ColorName }>`
   width: ${DOT_SIZE}px;
   height: ${DOT_SIZE}px;
   border-radius: ${radius.round}px;

@@ -6,7 +6,7 @@ import { createBackupParser } from './backupParser';
 import { forEachLineBatch } from './jsonLines';
 
 /** About five million sales. Android's file offsets are 32-bit, so this must stay under 2 GiB. */
-export const MAX_BACKUP_BYTE_COUNT = 1_000_000_000;
+const MAX_BACKUP_BYTE_COUNT = 1_000_000_000;
 
 export function checkBackupSize(byteCount: number): void {
   if (byteCount > MAX_BACKUP_BYTE_COUNT) {
