@@ -18,4 +18,7 @@ module.exports = {
   transformIgnorePatterns: [`node_modules/(?!(${UNCOMPILED_PACKAGES.join('|')})/)`],
   // The first screen test of a file also compiles the components that React Native loads lazily.
   testTimeout: 120_000,
+  // The default leaves one core idle, which halves the speed on a machine with two.
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '800MB',
 };
