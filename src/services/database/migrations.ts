@@ -31,16 +31,19 @@ const INITIAL_SCHEMA = [
     deleted_at TEXT
   )`,
 
-  // Covers a period's totals by day and by product, so that none reads the table.
+  // Covers a period's daily totals and its products, so that none reads the table.
   `CREATE INDEX sales_by_time ON sales (
     deleted_at, sold_at, sequence_number,
     unit_amount_minor, quantity, payment_method, product_key, search_key
   )`,
-  // Sums a year's payment split without the sort of GROUP BY, which takes five times as long.
+  // Sums a year's payment split without the sort of GROUP BY, which takes three times as long.
   `CREATE INDEX sales_by_payment ON sales (
     payment_method, deleted_at, sold_at, sequence_number, unit_amount_minor, quantity, search_key
   )`,
-  'CREATE INDEX sales_by_product ON sales (product_key, deleted_at, sold_at)',
+  // Finds a product's last sale, and covers its totals for a period.
+  `CREATE INDEX sales_by_product ON sales (
+    product_key, deleted_at, sold_at, sequence_number, unit_amount_minor, quantity
+  )`,
   // Holds each category's sales by payment method, so that a report's subtotals need no sorting.
   `CREATE INDEX sales_by_category ON sales (
     category_id, payment_method, deleted_at, sold_at, unit_amount_minor, quantity

@@ -56,19 +56,23 @@ export function listTopProducts(
   limit: number,
 ): Promise<ProductTotals[]> {
   const condition = buildSaleCondition(filter);
-  const ranking = 'unitCount DESC, revenueMinor DESC, lastSoldAt DESC, lastSequenceNumber DESC';
+  // Each product is one range of the index. GROUP BY would sort the sales, in twice the time.
+  const salesOfProduct = `sales INDEXED BY sales_by_product
+    WHERE product_key = productKey AND ${condition.sql}`;
   return database.execute({
-    sql: `SELECT unitCount AS quantity, revenueMinor, saleCount, (
-            SELECT product_name FROM sales INDEXED BY sales_by_product
-            WHERE product_key = ranked.product_key AND deleted_at IS NULL AND sold_at = lastSoldAt
-            ORDER BY sequence_number DESC LIMIT 1
-          ) AS productName
+    sql: `SELECT product_name AS productName,
+            (SELECT SUM(quantity) FROM ${salesOfProduct}) AS quantity,
+            (SELECT SUM(unit_amount_minor * quantity) FROM ${salesOfProduct}) AS revenueMinor,
+            (SELECT COUNT(*) FROM ${salesOfProduct}) AS saleCount
           FROM (
-            SELECT product_key, SUM(quantity) AS unitCount, ${TOTALS_COLUMNS},
-              MAX(sold_at) AS lastSoldAt, MAX(sequence_number) AS lastSequenceNumber
+            SELECT DISTINCT product_key AS productKey
             FROM sales INDEXED BY sales_by_time WHERE ${condition.sql}
-            GROUP BY product_key ORDER BY ${ranking} LIMIT ?
-          ) AS ranked ORDER BY ${ranking}`,
-    parameters: [...condition.parameters, limit],
+          ) CROSS JOIN sales AS last_sale ON last_sale.sequence_number = (
+            SELECT sequence_number FROM ${salesOfProduct}
+            ORDER BY sold_at DESC, sequence_number DESC LIMIT 1
+          )
+          ORDER BY quantity DESC, revenueMinor DESC, sold_at DESC, sequence_number DESC LIMIT ?`,
+    // Each of the five subqueries repeats the condition.
+    parameters: [...Array.from({ length: 5 }, () => condition.parameters).flat(), limit],
   });
 }
