@@ -1,5 +1,4 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { StagedRestore } from '../domain/backup';
 import type { HistoryPeriodUnit, Period } from '../domain/period';
@@ -14,7 +13,7 @@ export type TabRoutes = {
 };
 
 export type StackRoutes = {
-  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Tabs: undefined;
   /** With `sale` the form edits it; without, it adds one, filled in from `product`. */
   SaleForm: { sale?: CategorizedSale; product?: Product } | undefined;
   Profile: undefined;

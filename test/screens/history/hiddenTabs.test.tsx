@@ -50,6 +50,17 @@ describe('the hidden Dashboard', () => {
     expect(parameters).not.toContain(MONTH_START);
   });
 
+  test('does not read its month after one of its cards opened History', async () => {
+    await openTab('Dashboard');
+    await pressButton(/^Today’s sales/);
+    const executeSpy = jest.spyOn(database, 'execute');
+
+    await swipeRow('Tea');
+
+    const parameters = executeSpy.mock.calls.flatMap(([statement]) => statement.parameters);
+    expect(parameters).not.toContain(MONTH_START);
+  });
+
   test('shows current figures on return without waiting for a read', async () => {
     await swipeRow('Tea');
     await advanceTime(500);
