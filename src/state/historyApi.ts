@@ -61,7 +61,7 @@ const historyApi = api.injectEndpoints({
       // Each keystroke adds a cache entry.
       keepUnusedDataFor: 5,
     }),
-    // A separate query, because it reads the whole period and the first page must not wait for it.
+    // A separate query, because it reads the whole period and does not change with the page.
     getHistoryTotals: build.query<HistoryTotals, Omit<SaleFilter, 'paymentMethod'>>({
       queryFn: createQueryFn(async ({ database }, filter) => ({
         filter,

@@ -1,5 +1,10 @@
 import { screen } from '@testing-library/react-native';
-import { listProductNames, listRowLabels, renderHistory } from '../../support/history';
+import {
+  listProductNames,
+  listRowLabels,
+  renderHistory,
+  selectPeriodUnit,
+} from '../../support/history';
 import { fillField, openTab, pressButton } from '../../support/interactions';
 import { renderApp } from '../../support/renderApp';
 import { delayReads } from './delayReads';
@@ -44,6 +49,26 @@ test('shows a total above the safe integer range as unavailable', async () => {
   });
 
   expect(screen.getByLabelText('Day total, 901 sales, Unavailable')).toBeOnTheScreen();
+});
+
+describe('while a wider period loads', () => {
+  async function selectSlowWeek(storedSales) {
+    const { database } = await renderHistory({ sales: storedSales });
+    delayReads(database, '2027-01-18T00:00:00', 200);
+    await selectPeriodUnit('Week');
+  }
+
+  test('keeps the rows of the narrower period', async () => {
+    await selectSlowWeek(sales);
+
+    expect(listProductNames()).toEqual(['Tea']);
+  });
+
+  test('replaces the empty state of the narrower period with a placeholder', async () => {
+    await selectSlowWeek([{ soldAt: '2027-01-21T10:00:00' }]);
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  });
 });
 
 describe('while another period loads', () => {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { PeriodStepper } from '../../../components/forms/PeriodStepper';
@@ -26,7 +27,8 @@ interface PeriodControlProps {
   onChange(period: HistoryPeriod): void;
 }
 
-export function PeriodControl({ period, onChange }: PeriodControlProps) {
+// Memoized, because the header renders for each keystroke of a search.
+export const PeriodControl = memo(({ period, onChange }: PeriodControlProps) => {
   const { t } = useTranslation();
   const { formatDate } = useFormatter();
   const today = useToday();
@@ -84,7 +86,7 @@ export function PeriodControl({ period, onChange }: PeriodControlProps) {
       </PeriodStepper>
     </>
   );
-}
+});
 
 const Description = styled.View`
   min-height: ${sizes.touchTarget}px;

@@ -1,6 +1,6 @@
 import { useNavigation, useRoute, useScrollToTop } from '@react-navigation/native';
 import { type ReactElement, useDeferredValue, useLayoutEffect, useMemo, useRef } from 'react';
-import { FlatList, Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
+import { VirtualizedList, Keyboard, StyleSheet, useWindowDimensions } from 'react-native';
 import { useSaleDeletion } from '../../../components/sales/useSaleDeletion';
 import type { CategorizedSale } from '../../../domain/sale';
 import type { History } from '../../../services/history/loadHistory';
@@ -12,6 +12,9 @@ import { SaleRow } from './SaleRow';
 /** The height of the mounted rows, and the distance at which the next page loads, in viewports. */
 const WINDOW_SIZE = 5;
 const INITIAL_ITEM_COUNT = 8;
+/** The default rate of 200 rows a second, in batches that are too short to delay a keystroke. */
+const BATCH_ITEM_COUNT = 4;
+const BATCH_INTERVAL_MS = 20;
 
 interface SaleListProps {
   history: History | undefined;
@@ -22,7 +25,7 @@ interface SaleListProps {
 }
 
 export function SaleList({ history, header, emptyContent, onEndReached }: SaleListProps) {
-  const listRef = useRef<FlatList<ListItem>>(null);
+  const listRef = useRef<VirtualizedList<ListItem>>(null);
   const { fontScale } = useWindowDimensions();
   const renderItem = useItemRenderer();
   useScrollToTop(listRef);
@@ -47,18 +50,23 @@ export function SaleList({ history, header, emptyContent, onEndReached }: SaleLi
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filterKey, params]);
 
+  // FlatList wraps `renderItem` in a new function each time, which renders every cell again.
   return (
-    <FlatList
+    <VirtualizedList
       ref={listRef}
       testID="sale-list"
       data={isFilterNew ? items.slice(0, INITIAL_ITEM_COUNT) : items}
       renderItem={renderItem}
+      getItem={(data: ListItem[], index) => data[index] as ListItem}
+      getItemCount={(data: ListItem[]) => data.length}
       getItemLayout={getItemLayout}
       stickyHeaderIndices={headingIndices}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyContent}
       contentContainerStyle={styles.content}
       initialNumToRender={INITIAL_ITEM_COUNT}
+      maxToRenderPerBatch={BATCH_ITEM_COUNT}
+      updateCellsBatchingPeriod={BATCH_INTERVAL_MS}
       windowSize={WINDOW_SIZE}
       // Android clips by layout position, which a sticky heading has left.
       removeClippedSubviews={false}

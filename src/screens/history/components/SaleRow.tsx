@@ -1,4 +1,5 @@
 import { memo } from 'react';
+import { shallowEqual } from 'react-redux';
 import styled from 'styled-components/native';
 import { SaleSummary } from '../../../components/sales/SaleSummary';
 import { useSaleDescription } from '../../../components/sales/useSaleDescription';
@@ -16,6 +17,13 @@ interface SaleRowProps {
   isLastOfDay: boolean;
   onEdit(sale: CategorizedSale): void;
   onDelete(sale: CategorizedSale): Promise<boolean>;
+}
+
+/** Another filter returns new objects for the same sales. */
+function arePropsEqual(previous: SaleRowProps, next: SaleRowProps): boolean {
+  return (
+    shallowEqual(previous.sale, next.sale) && shallowEqual({ ...previous, sale: next.sale }, next)
+  );
 }
 
 export const SaleRow = memo((props: SaleRowProps) => {
@@ -39,7 +47,7 @@ export const SaleRow = memo((props: SaleRowProps) => {
       {!isFirstOfDay && <TopDivider />}
     </CardSegment>
   );
-});
+}, arePropsEqual);
 
 const CardSegment = styled.View<{ $topRadius: number; $bottomRadius: number }>`
   overflow: hidden;

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import type { LocalDate } from '../../../domain/localDate';
 import {
   containsDate,
@@ -32,9 +32,10 @@ export function useHistoryFilter(routePeriod: HistoryPeriod | undefined) {
   const [searchText, setSearchText] = useState('');
   const [paymentMethod, setPaymentMethod] = useState<SaleFilter['paymentMethod']>();
 
-  function setPeriod(period: HistoryPeriod) {
-    setSelection(toPeriodSelection(period, today));
-  }
+  const setPeriod = useCallback(
+    (period: HistoryPeriod) => setSelection(toPeriodSelection(period, today)),
+    [today],
+  );
 
   if (routePeriod && routePeriod !== appliedRoutePeriod) {
     setAppliedRoutePeriod(routePeriod);
@@ -43,15 +44,15 @@ export function useHistoryFilter(routePeriod: HistoryPeriod | undefined) {
     setPaymentMethod(undefined);
   }
 
+  const period = useMemo<HistoryPeriod>(() => ({ unit, anchorDate }), [unit, anchorDate]);
   const filter = useMemo<SaleFilter>(
     () => ({
-      range: resolvePeriod({ unit, anchorDate }),
+      range: resolvePeriod(period),
       searchText: searchText.trim(),
       paymentMethod,
     }),
-    [unit, anchorDate, searchText, paymentMethod],
+    [period, searchText, paymentMethod],
   );
 
-  const period: HistoryPeriod = { unit, anchorDate };
   return { filter, period, searchText, setPeriod, setSearchText, setPaymentMethod };
 }

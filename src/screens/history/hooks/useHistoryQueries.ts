@@ -1,24 +1,30 @@
 import { useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useIsTabSelected } from '../../../components/layout/useIsTabSelected';
+import { containsDate, type DateRange } from '../../../domain/period';
 import type { SaleFilter } from '../../../domain/sale';
-import type { HistoryRequest } from '../../../services/history/loadHistory';
+import type { History, HistoryRequest } from '../../../services/history/loadHistory';
 import { useGetHistoryQuery, useGetHistoryTotalsQuery } from '../../../state/historyApi';
+
+function hasRowsWithin(history: History | undefined, range: DateRange): boolean {
+  if (!history?.sales.length) {
+    return false;
+  }
+  const { start, end } = history.filter.range;
+  return containsDate(range, start) && containsDate(range, end);
+}
 
 /**
  * `history` and `paymentTotals` are `undefined` while another period loads. Within a period they
  * keep their previous value until the new one arrives, so that typing does not blank the screen.
+ * The rows also stay when the period widens, because they are usually its first rows too.
  */
 export function useHistoryQueries(filter: SaleFilter) {
   const isTabSelected = useIsTabSelected();
   const [request, setRequest] = useState<HistoryRequest>({ filter, pageCount: 1 });
   const { range, searchText } = request.filter;
   const historyQuery = useGetHistoryQuery(request, { skip: !isTabSelected });
-  // Statements run in order, so the totals of a whole period start after the rows have loaded.
-  const totalsQuery = useGetHistoryTotalsQuery(
-    { range, searchText },
-    { skip: !historyQuery.currentData },
-  );
+  const totalsQuery = useGetHistoryTotalsQuery({ range, searchText }, { skip: !isTabSelected });
 
   // A statement cannot be cancelled. Waiting for it drops the filters that were replaced meanwhile,
   // so fast typing never builds a queue.
@@ -38,7 +44,9 @@ export function useHistoryQueries(filter: SaleFilter) {
   const failedQueries = [historyQuery, totalsQuery].filter(query => query.isError);
 
   return {
-    history: discardOtherPeriod(historyQuery.data),
+    history: hasRowsWithin(historyQuery.data, filter.range)
+      ? historyQuery.data
+      : discardOtherPeriod(historyQuery.data),
     paymentTotals: discardOtherPeriod(totalsQuery.data)?.paymentTotals,
     isError: failedQueries.length > 0,
     loadNextPage: canLoadNextPage ? loadNextPage : undefined,
