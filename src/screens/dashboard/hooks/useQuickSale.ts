@@ -10,8 +10,8 @@ import type { SaleDraft } from '../../../domain/sale';
 import { createSerialQueue } from '../../../services/serialQueue';
 import { useServices } from '../../../state/contexts';
 import { useSaveSaleMutation } from '../../../state/saleApi';
+import { useStableCallback } from '../../../state/useStableCallback';
 import { useQuickSaleUndo } from './useQuickSaleUndo';
-import { useStableCallback } from './useStableCallback';
 import { useToastPosition } from './useToastPosition';
 
 /** Taps and undos run one at a time, so that each builds on what the previous one really stored. */

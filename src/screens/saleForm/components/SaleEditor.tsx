@@ -3,21 +3,14 @@ import { useDiscardGuard } from '../../../components/forms/useDiscardGuard';
 import { BrandHeader } from '../../../components/layout/BrandHeader';
 import { StackScreen } from '../../../components/layout/StackScreen';
 import { useSaleDeletion } from '../../../components/sales/useSaleDeletion';
-import { Card } from '../../../components/ui/Card';
 import { IconButton } from '../../../components/ui/IconButton';
-import { RowGroup } from '../../../components/ui/RowGroup';
 import type { Sale } from '../../../domain/sale';
 import { useSaleForm } from '../hooks/useSaleForm';
 import { useSaleSubmission } from '../hooks/useSaleSubmission';
 import type { SaleEntry } from '../saleEntry';
-import { CategoryField } from './CategoryField';
 import { LiveTotal } from './LiveTotal';
-import { NoteField } from './NoteField';
-import { PaymentMethodField } from './PaymentMethodField';
-import { PriceFields } from './PriceFields';
-import { ProductField } from './ProductField';
+import { SaleFields } from './SaleFields';
 import { SaveButtons } from './SaveButtons';
-import { SoldAtField } from './SoldAtField';
 
 interface SaleEditorProps {
   entry: SaleEntry;
@@ -73,16 +66,7 @@ export function SaleEditor({ entry, onAddAnother }: SaleEditorProps) {
         />
       }
     >
-      <Card>
-        <ProductField form={form} entry={entry} onSelectProduct={applyProduct} />
-        <PriceFields form={form} currency={currency} />
-        <CategoryField form={form} />
-        <PaymentMethodField form={form} />
-      </Card>
-      <RowGroup>
-        <SoldAtField form={form} />
-        <NoteField form={form} />
-      </RowGroup>
+      <SaleFields form={form} entry={entry} currency={currency} onSelectProduct={applyProduct} />
       {discardDialog}
     </StackScreen>
   );

@@ -5,6 +5,7 @@ import type { Currency } from '../../../domain/currency';
 import { hasFraction } from '../../../domain/money';
 import type { Product } from '../../../domain/product';
 import { useFormatter, useServices, useSettings } from '../../../state/contexts';
+import { useStableCallback } from '../../../state/useStableCallback';
 import type { SaleEntry } from '../saleEntry';
 import { createSaleFormSchema, type SaleForm } from '../saleFormSchema';
 
@@ -65,5 +66,5 @@ export function useSaleForm(entry: SaleEntry) {
     setAppliedProduct(product);
   }
 
-  return { form, currency, applyProduct };
+  return { form, currency, applyProduct: useStableCallback(applyProduct) };
 }
