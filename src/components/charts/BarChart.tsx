@@ -59,16 +59,18 @@ export function BarChart({ bars, plotHeight, onBarPress }: BarChartProps) {
           style={({ pressed }) => [styles.column, pressed && pressedStyle]}
           onPress={() => onBarPress(bar.key)}
         >
-          <AxisLabel $plotHeight={plotHeight}>
-            <Text
-              size="micro"
-              weight={bar.isHighlighted ? 'bold' : 'regular'}
-              color={bar.isHighlighted ? 'text' : 'textSecondary'}
-              align="center"
-            >
-              {bar.axisLabel}
-            </Text>
-          </AxisLabel>
+          {bar.axisLabel !== undefined && (
+            <AxisLabel $plotHeight={plotHeight}>
+              <Text
+                size="micro"
+                weight={bar.isHighlighted ? 'bold' : 'regular'}
+                color={bar.isHighlighted ? 'text' : 'textSecondary'}
+                align="center"
+              >
+                {bar.axisLabel}
+              </Text>
+            </AxisLabel>
+          )}
         </Pressable>
       ))}
     </Columns>

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import Animated, { useAnimatedProps, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Rect } from 'react-native-svg';
 import { durationsMs } from '../../theme/metrics';
@@ -15,7 +15,7 @@ interface GrowingBarProps {
   fill: string;
 }
 
-export function GrowingBar({ x, width, height, baselineY, fill }: GrowingBarProps) {
+export const GrowingBar = memo(({ x, width, height, baselineY, fill }: GrowingBarProps) => {
   const animatedHeight = useSharedValue(0);
   const animatedProps = useAnimatedProps(() => ({
     y: baselineY - animatedHeight.get(),
@@ -30,4 +30,4 @@ export function GrowingBar({ x, width, height, baselineY, fill }: GrowingBarProp
   return (
     <AnimatedRect x={x} width={width} rx={cornerRadius} fill={fill} animatedProps={animatedProps} />
   );
-}
+});

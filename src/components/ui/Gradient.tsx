@@ -1,4 +1,4 @@
-import { useId } from 'react';
+import { memo, useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
@@ -10,7 +10,7 @@ interface GradientProps {
 }
 
 /** Fills its parent with a diagonal gradient. A rounded parent needs `overflow: hidden`. */
-export function Gradient({ from = 'gradientStart', to = 'gradientEnd' }: GradientProps) {
+export const Gradient = memo(({ from = 'gradientStart', to = 'gradientEnd' }: GradientProps) => {
   const { colors } = useTheme();
   const gradientId = useId();
 
@@ -27,4 +27,4 @@ export function Gradient({ from = 'gradientStart', to = 'gradientEnd' }: Gradien
       </Svg>
     </View>
   );
-}
+});
